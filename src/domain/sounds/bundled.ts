@@ -1,0 +1,16 @@
+/** Each id names `assets/sounds/<id>.wav`, so it must be a valid Android resource name. */
+export const BUNDLED_SOUND_IDS = [
+  'daybreak',
+  'dewdrops',
+  'marimba',
+  'belfry',
+  'bugle',
+  'klaxon',
+] as const;
+
+export type BundledSoundId = (typeof BUNDLED_SOUND_IDS)[number];
+
+export const FIRST_SOUND_ID: BundledSoundId = BUNDLED_SOUND_IDS[0];
+
+export const isBundledSoundId = (id: string): id is BundledSoundId =>
+  BUNDLED_SOUND_IDS.some((bundled) => bundled === id);

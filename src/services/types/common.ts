@@ -1,0 +1,4 @@
+export type Unsubscribe = () => void;
+
+/** `askable`: the system would still show its prompt. `denied`: only its settings can help. */
+export type PermissionState = 'granted' | 'askable' | 'denied';
