@@ -51,6 +51,8 @@ export interface Vault {
   load(): Promise<VaultReading>;
   /** Tries the unreadable collections again: gives those that now open, and all faults left. */
   reread(): Promise<VaultReading>;
+  /** Sets damaged text aside now and stores what was saved from it. Gives the faults left. */
+  setDamageAside(): Promise<VaultReading>;
   /** Writes the collections that changed, in an order that is safe to interrupt. False if any is left unsaved. */
   save(data: StoredData): Promise<boolean>;
   /** Replaces everything, archive included, or nothing, even if the app is killed. Rejects if nothing. */

@@ -1,0 +1,60 @@
+import type { Instant } from '../../domain/time/types';
+import type { TimelineEvent, WakeSession } from '../../domain/wake/types';
+import { anyList, pooled, rowOf, whole, type Codec, type Fields, type JsonObject } from './codec';
+import { happeningShape } from './shapes/events';
+import { sessionFields } from './shapes/sessions';
+import { envelopeText } from './slot';
+import { exceedsBytes } from './textSize';
+
+export const MAX_PAGE_BYTES = 512 * 1024;
+
+const LAST_INSTANT = Date.UTC(9999, 11, 31);
+const epochTime = whole<Instant>({ min: -LAST_INSTANT, max: LAST_INSTANT });
+
+/** Each event is what happened, and the milliseconds since the one before. */
+function timeline(pool: unknown[]): Codec<readonly TimelineEvent[]> {
+  const happening = pooled(happeningShape, pool);
+  return {
+    read(stored) {
+      let at = 0;
+      return anyList.read(stored).map((each) => {
+        const pair = anyList.read(each);
+        at += epochTime.read(pair[1]);
+        return { at, ...happening.read(pair[0]) } as TimelineEvent;
+      });
+    },
+    write: (events) =>
+      events.map(({ type, detail, at }, index) => [
+        happening.write({ type, detail }),
+        at - (events[index - 1]?.at ?? 0),
+      ]),
+  };
+}
+
+function reportFields(pool: unknown[]): Fields<WakeSession> {
+  const fields = sessionFields(epochTime);
+  return {
+    ...fields,
+    alarmId: pooled(fields.alarmId, pool),
+    settings: pooled(fields.settings, pool),
+    events: timeline(pool),
+  };
+}
+
+export const pageReader = (page: JsonObject): ((row: unknown) => WakeSession) =>
+  rowOf(reportFields([...anyList.read(page.pool)]), anyList.read(page.columns)).read;
+
+export function pageText(reports: readonly WakeSession[]): string {
+  const pool: unknown[] = [];
+  const fields = reportFields(pool);
+  const columns = Object.keys(fields);
+  return envelopeText(reports.map(rowOf(fields, columns).write), { columns, pool });
+}
+
+/** The reports in order, on as many pages as they need. */
+export function pageTexts(reports: readonly WakeSession[]): string[] {
+  const text = pageText(reports);
+  if (reports.length === 1 || !exceedsBytes(text, MAX_PAGE_BYTES)) return [text];
+  const half = Math.ceil(reports.length / 2);
+  return [...pageTexts(reports.slice(0, half)), ...pageTexts(reports.slice(half))];
+}
