@@ -7,8 +7,9 @@ export interface PlayOptions {
   volume: number;
   /** A loop insists: it starts again whenever the system pauses it. */
   loop: boolean;
+  /** A sound that does not loop has finished, or the system has paused it. */
   onEnd?: () => void;
-  /** The source could not be loaded, or failed while playing. */
+  /** The source could not be loaded, or failed or stuck while playing. It has been stopped. */
   onFailure?: () => void;
 }
 
@@ -19,6 +20,6 @@ export interface Playback {
 
 export interface Speaker {
   play(source: SoundSource, options: PlayOptions): Playback;
-  /** A file's length in seconds, or null if the platform cannot decode it. */
+  /** A file's length in seconds: 0 if it plays but does not say, null if it cannot be decoded. */
   measure(uri: string): Promise<number | null>;
 }

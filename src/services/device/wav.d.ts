@@ -1,0 +1,4 @@
+declare module '*.wav' {
+  const asset: import('expo-audio').AudioSource;
+  export default asset;
+}
