@@ -1,0 +1,6 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { deviceServices } from './src/services/device/deviceServices';
+
+registerRootComponent(() => createElement(App, { services: deviceServices }));
