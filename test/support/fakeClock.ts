@@ -40,7 +40,7 @@ export function createFakeClock(start: Time = DEFAULT_TIME, zone = DEFAULT_ZONE)
     uptime += ms;
   }
 
-  function soonestWithin(ms: number) {
+  function soonestWithin(ms: number): Timer | undefined {
     return [...systemTimers, ...(suspended ? [] : appTimers)]
       .filter((timer) => timer.remainingMs() <= ms)
       .sort((a, b) => a.remainingMs() - b.remainingMs())[0];
@@ -84,6 +84,7 @@ export function createFakeClock(start: Time = DEFAULT_TIME, zone = DEFAULT_ZONE)
     suspendAppTimers(value: boolean) {
       suspended = value;
     },
+    msUntilNextTimer: () => Math.max(0, soonestWithin(Infinity)?.remainingMs() ?? Infinity),
     appTimerCount: () => appTimers.size,
     forgetApp: () => appTimers.clear(),
   };

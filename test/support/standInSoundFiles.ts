@@ -3,33 +3,28 @@ import type { PickedFile } from '../../src/services/types/SoundFiles';
 import { createFaults } from './faults';
 
 export interface AudioFile {
-  name: string;
-  sizeBytes: number;
-  /** Null for a file that does not decode. */
-  durationSec: number | null;
+  name?: string;
+  /** By default a WAV header, different for each file. */
+  bytes?: Uint8Array;
+  sizeBytes?: number;
+  /** What the speaker measures. Null for a file that does not decode. */
+  durationSec?: number | null;
 }
 
 const DOCUMENT_FOLDER = 'file:///documents/';
-
-// A file's content is its own description, so it stays the same sound through a backup.
-const encode = (file: AudioFile) => Buffer.from(JSON.stringify(file)).toString('base64');
-
-function durationIn(content = ''): number | null {
-  try {
-    return JSON.parse(Buffer.from(content, 'base64').toString()).durationSec ?? null;
-  } catch {
-    return null;
-  }
-}
+const USUAL_DURATION_SEC = 30;
+const DAMAGED_CONTENT = Buffer.from('damaged').toString('base64');
 
 export type StandInSoundFiles = ReturnType<typeof createStandInSoundFiles>;
 
 export function createStandInSoundFiles() {
   const kept = new Map<string, string>();
   const cached = new Map<string, string>();
-  const offers: AudioFile[] = [];
+  // By content, so that a file stays the same sound through a backup.
+  const durations = new Map<string, number | null>([[DAMAGED_CONTENT, null]]);
+  const offers: { file: PickedFile; content: string }[] = [];
   const writes = createFaults<[fileName: string]>('Writing a sound file');
-  let picks = 0;
+  let offered = 0;
 
   async function writeBase64(fileName: string, content: string) {
     writes.check(fileName);
@@ -46,18 +41,19 @@ export function createStandInSoundFiles() {
 
   return {
     async pick() {
-      const file = offers.shift();
-      if (!file) return null;
-      const uri = `file:///cache/${++picks}`;
-      cached.set(uri, encode(file));
-      return { uri, name: file.name, sizeBytes: file.sizeBytes };
+      const offer = offers.shift();
+      if (!offer) return null;
+      cached.set(offer.file.uri, offer.content);
+      return offer.file;
     },
+    readBytes: async (file: PickedFile) => Buffer.from(read(cached, file.uri), 'base64'),
     async keep(file: PickedFile, fileName: string) {
       const fileUri = await writeBase64(fileName, read(cached, file.uri));
       cached.delete(file.uri);
       return fileUri;
     },
     discard: async (file: PickedFile) => void cached.delete(file.uri),
+    discardAll: async () => cached.clear(),
     locate: async (fileUri: string) => (kept.has(fileUri) ? DOCUMENT_FOLDER + fileUri : null),
     list: async () => [...kept.keys()],
     remove: async (fileUri: string) => void kept.delete(fileUri),
@@ -70,11 +66,21 @@ export function createStandInSoundFiles() {
     /** The picker's copies that nothing has removed. */
     cached,
     /** The file that the sleeper picks next. With none on offer, the picker is cancelled. */
-    offer(file: Partial<AudioFile> = {}) {
-      offers.push({ name: 'alarm.mp3', sizeBytes: 500_000, durationSec: 30, ...file });
+    offer({
+      name = 'alarm.wav',
+      bytes = Buffer.from(`RIFF....WAVE${offered}`),
+      sizeBytes = bytes.length,
+      durationSec = USUAL_DURATION_SEC,
+    }: AudioFile = {}) {
+      const content = Buffer.from(bytes).toString('base64');
+      durations.set(content, durationSec);
+      offers.push({ file: { uri: `file:///cache/${++offered}`, name, sizeBytes }, content });
     },
-    damage: (fileUri: string) => void kept.set(fileUri, 'AAAA'),
-    durationAt: (uri: string) =>
-      durationIn(cached.get(uri) ?? kept.get(uri.replace(DOCUMENT_FOLDER, ''))),
+    damage: (fileUri: string) => void kept.set(fileUri, DAMAGED_CONTENT),
+    durationAt(uri: string) {
+      const content = cached.get(uri) ?? kept.get(uri.replace(DOCUMENT_FOLDER, ''));
+      const seconds = content === undefined ? null : durations.get(content);
+      return seconds === undefined ? USUAL_DURATION_SEC : seconds;
+    },
   };
 }
