@@ -1,6 +1,15 @@
 import type { Instant } from '../../domain/time/types';
 import type { TimelineEvent, WakeSession } from '../../domain/wake/types';
-import { anyList, pooled, rowOf, whole, type Codec, type Fields, type JsonObject } from './codec';
+import {
+  anyList,
+  anyObject,
+  pooled,
+  rowOf,
+  whole,
+  type Codec,
+  type Fields,
+  type JsonObject,
+} from './codec';
 import { happeningShape } from './shapes/events';
 import { sessionFields } from './shapes/sessions';
 import { envelopeText } from './slot';
@@ -44,11 +53,23 @@ function reportFields(pool: unknown[]): Fields<WakeSession> {
 export const pageReader = (page: JsonObject): ((row: unknown) => WakeSession) =>
   rowOf(reportFields([...anyList.read(page.pool)]), anyList.read(page.columns)).read;
 
+/** Reports as rows under named columns, at about a sixth of their size as sessions and events. */
+export const reportTable = {
+  read(stored: unknown): readonly WakeSession[] {
+    const table = anyObject.read(stored);
+    return anyList.read(table.records).map(pageReader(table));
+  },
+  write(reports: readonly WakeSession[]): Record<'columns' | 'pool' | 'records', unknown[]> {
+    const pool: unknown[] = [];
+    const fields = reportFields(pool);
+    const columns = Object.keys(fields);
+    return { columns, pool, records: reports.map(rowOf(fields, columns).write) };
+  },
+};
+
 export function pageText(reports: readonly WakeSession[]): string {
-  const pool: unknown[] = [];
-  const fields = reportFields(pool);
-  const columns = Object.keys(fields);
-  return envelopeText(reports.map(rowOf(fields, columns).write), { columns, pool });
+  const { records, ...header } = reportTable.write(reports);
+  return envelopeText(records, header);
 }
 
 /** The reports in order, on as many pages as they need. */

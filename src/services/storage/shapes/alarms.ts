@@ -81,12 +81,12 @@ export const alarmShape: Codec<Alarm> = {
   write: (alarm) => ({ ...timing.write(alarm), ...settingsShape.write(alarm) }),
 };
 
+export const soundFields = { id: identifier, name: text, durationSec: amount };
+
 export const soundShape = objectOf<Sound>({
-  id: identifier,
-  name: text,
+  ...soundFields,
   kind: oneOf(['bundled', 'imported']),
   fileUri: text,
-  durationSec: amount,
 });
 
 export const preferencesShape = objectOf<Preferences>({
