@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+import { styled } from 'styled-components/native';
+import { clamp } from '../../domain/bounds';
+import { useGlide } from '../../hooks/useGlide';
+import { DURATION } from '../../theme/motion';
+
+interface Props extends Pick<ViewProps, 'style' | 'testID'> {
+  /** From 0 to 1. */
+  value: number;
+  /** Without one the bar is decoration, and screen readers pass over it. */
+  label?: string;
+  valueText?: string;
+  height?: number;
+  color?: string;
+}
+
+export function ProgressBar({
+  value,
+  label,
+  valueText,
+  height = 8,
+  color,
+  ...viewProps
+}: Props): ReactElement {
+  const share = clamp(value, { min: 0, max: 1 });
+  const scaleX = useGlide(share, DURATION.slow);
+  const meaning: ViewProps = label
+    ? {
+        accessible: true,
+        role: 'progressbar',
+        'aria-label': label,
+        'aria-valuemin': 0,
+        'aria-valuemax': 100,
+        'aria-valuenow': Math.round(share * 100),
+        'aria-valuetext': valueText,
+      }
+    : { 'aria-hidden': true };
+  return (
+    <Track {...meaning} {...viewProps} $height={height}>
+      <Fill $color={color} style={{ transform: [{ scaleX }] }} />
+    </Track>
+  );
+}
+
+const Track = styled.View<{ $height: number }>`
+  height: ${({ $height }) => $height}px;
+  overflow: hidden;
+  border-radius: ${({ theme }) => theme.radius.round}px;
+  background-color: ${({ theme }) => theme.colors.divider};
+`;
+
+const Fill = styled(Animated.View)<{ $color?: string }>`
+  flex: 1;
+  transform-origin: left;
+  border-radius: ${({ theme }) => theme.radius.round}px;
+  background-color: ${({ theme, $color }) => $color ?? theme.colors.control};
+`;

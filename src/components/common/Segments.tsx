@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { Animated, type ViewProps } from 'react-native';
+import { styled } from 'styled-components/native';
+import { useGlide } from '../../hooks/useGlide';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+interface Props<Value> extends Pick<ViewProps, 'style'> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const INSET = 3;
+
+export function Segments<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: Props<Value>): ReactElement {
+  const { largeText: stacked } = useLayoutSize();
+  const [trackWidth, setTrackWidth] = useState(0);
+  const chosenIndex = options.findIndex((option) => option.value === value);
+  const position = useGlide(chosenIndex);
+  const width = (trackWidth - 2 * INSET) / options.length;
+  const slides = width > 0 && chosenIndex >= 0 && !stacked;
+
+  return (
+    <Track
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width)}
+      style={style}
+      $stacked={stacked}
+    >
+      {slides && (
+        <Thumb style={{ width, transform: [{ translateX: Animated.multiply(position, width) }] }} />
+      )}
+      {options.map((option, index) => (
+        <Segment
+          key={option.value}
+          role="radio"
+          aria-checked={index === chosenIndex}
+          onPress={() => onChange(option.value)}
+          $stacked={stacked}
+          $filled={index === chosenIndex && !slides}
+        >
+          <Text variant="label" align="center" tone={index === chosenIndex ? 'onControl' : 'text'}>
+            {option.label}
+          </Text>
+        </Segment>
+      ))}
+    </Track>
+  );
+}
+
+const Track = styled.View<{ $stacked: boolean }>`
+  flex-direction: ${({ $stacked }) => ($stacked ? 'column' : 'row')};
+  padding: ${INSET}px;
+  border-radius: ${({ theme }) => theme.radius.control + INSET}px;
+  background-color: ${({ theme }) => theme.colors.well};
+`;
+
+const Thumb = styled(Animated.View)`
+  position: absolute;
+  top: ${INSET}px;
+  bottom: ${INSET}px;
+  left: ${INSET}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme }) => theme.colors.control};
+`;
+
+const Segment = styled(Tappable)<{ $stacked: boolean; $filled: boolean }>`
+  ${({ $stacked }) => ($stacked ? '' : 'flex: 1;')}
+  min-height: ${({ theme }) => theme.size.target}px;
+  justify-content: center;
+  padding: ${({ theme }) => theme.space.xs}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme, $filled }) => ($filled ? theme.colors.control : 'transparent')};
+`;

@@ -1,0 +1,42 @@
+import type { Copy } from '../../copy';
+
+export const common: Copy['common'] = {
+  save: 'Speichern',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  back: 'Zurück',
+  done: 'Fertig',
+  delete: 'Löschen',
+  undo: 'Rückgängig',
+  retry: 'Erneut versuchen',
+  on: 'An',
+  off: 'Aus',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  yesterday: 'Gestern',
+  loading: 'Wird geladen',
+  openSettings: 'Einstellungen öffnen',
+  nap: 'Nickerchen',
+  newAlarm: 'Neuer Wecker',
+  readyForTonight: 'Bereit für die Nacht',
+  tabs: { Alarms: 'Wecker', Reports: 'Berichte', Progress: 'Fortschritt', Settings: 'Optionen' },
+  increase: '{{label}} erhöhen',
+  decrease: '{{label}} verringern',
+  previousMonth: 'Voriger Monat',
+  nextMonth: 'Nächster Monat',
+  am: 'AM',
+  pm: 'PM',
+  span: {
+    days: '{{amount}} T.',
+    hours: '{{amount}} Std.',
+    minutes: '{{amount}} Min.',
+    seconds: '{{amount}} Sek.',
+  },
+  percent: '{{amount}}\u00A0%',
+  listEnd: '{{others}} und {{last}}',
+  trouble: {
+    title: 'Diese Ansicht funktioniert gerade nicht',
+    message:
+      'Deine Wecker sind weiter gestellt und klingeln. Versuche es erneut oder starte die App neu.',
+  },
+};

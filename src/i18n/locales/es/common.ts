@@ -1,0 +1,42 @@
+import type { Copy } from '../../copy';
+
+export const common: Copy['common'] = {
+  save: 'Guardar',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  back: 'Atrás',
+  done: 'Listo',
+  delete: 'Eliminar',
+  undo: 'Deshacer',
+  retry: 'Reintentar',
+  on: 'Activado',
+  off: 'Desactivado',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  yesterday: 'Ayer',
+  loading: 'Cargando',
+  openSettings: 'Abrir ajustes',
+  nap: 'Siesta',
+  newAlarm: 'Nueva alarma',
+  readyForTonight: 'Antes de dormir',
+  tabs: { Alarms: 'Alarmas', Reports: 'Informes', Progress: 'Progreso', Settings: 'Ajustes' },
+  increase: 'Aumentar: {{label}}',
+  decrease: 'Reducir: {{label}}',
+  previousMonth: 'Mes anterior',
+  nextMonth: 'Mes siguiente',
+  am: 'a. m.',
+  pm: 'p. m.',
+  span: {
+    days: '{{amount}} d',
+    hours: '{{amount}} h',
+    minutes: '{{amount}} min',
+    seconds: '{{amount}} s',
+  },
+  percent: '{{amount}}\u00A0%',
+  listEnd: '{{others}} y {{last}}',
+  trouble: {
+    title: 'Esta pantalla dejó de funcionar',
+    message:
+      'Tus alarmas siguen puestas y sonarán. Reinténtalo, o cierra la app y vuelve a abrirla.',
+  },
+};

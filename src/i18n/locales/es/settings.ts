@@ -1,0 +1,3 @@
+import type { Copy } from '../../copy';
+
+export const settings: Copy['settings'] = {};

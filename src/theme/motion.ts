@@ -1,0 +1,16 @@
+import { Animated, Easing, Platform } from 'react-native';
+
+export const DURATION = { quick: 150, normal: 250, slow: 350 } as const;
+
+export const CURVE = [0.25, 1, 0.5, 1] as const;
+
+export const EASING = Easing.bezier(...CURVE);
+
+export const NATIVE_DRIVER = Platform.OS !== 'web';
+
+export const glide = (
+  value: Animated.Value,
+  toValue: number,
+  duration: number = DURATION.normal,
+): Animated.CompositeAnimation =>
+  Animated.timing(value, { toValue, duration, easing: EASING, useNativeDriver: NATIVE_DRIVER });
