@@ -2,5 +2,6 @@ import type { Runtime } from '../runtime';
 
 /** Sets damaged text aside, so that the next launch does not report it again. */
 export async function acknowledgeDamage({ store, vault }: Runtime): Promise<void> {
-  store.dispatch({ type: 'storage/load', reading: await vault.setDamageAside() });
+  await vault.setDamageAside();
+  store.dispatch({ type: 'storage/load', reading: { data: {}, faults: vault.faults() } });
 }

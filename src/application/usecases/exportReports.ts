@@ -1,7 +1,6 @@
 import { accept, refuse, type Result } from '../../domain/result';
 import { datedFileName } from '../../services/storage/backup/fileName';
 import { reportsCsv } from '../../services/storage/backup/reportsCsv';
-import { locksKey } from '../../services/storage/slot';
 import type { Runtime } from '../runtime';
 import { readEveryReport } from './readEveryReport';
 
@@ -11,7 +10,7 @@ export type ExportRefusal = 'cancelled' | 'unreadable' | 'noReports' | 'notWritt
 export async function exportReports(runtime: Runtime): Promise<Result<number, ExportRefusal>> {
   const { services, store } = runtime;
   const reports = await runtime.exclusively(() => readEveryReport(runtime)).catch(() => null);
-  if (!reports || locksKey(store.getState().storage.faults.sessions)) return refuse('unreadable');
+  if (!reports) return refuse('unreadable');
   if (reports.length === 0) return refuse('noReports');
 
   const name = datedFileName('reports', 'csv', store.moment());

@@ -15,6 +15,7 @@ const PARTS: Record<keyof ReadFaults, keyof Copy['storage']['parts']> = {
   rings: 'alarms',
   sounds: 'sounds',
   sessions: 'reports',
+  archive: 'reports',
   outcomes: 'progress',
   tally: 'progress',
   creatures: 'progress',

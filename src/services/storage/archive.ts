@@ -2,7 +2,7 @@ import { indexById } from '../../domain/byId';
 import { monthOf } from '../../domain/time/calendar';
 import type { LocalMonth } from '../../domain/time/types';
 import type { WakeSession } from '../../domain/wake/types';
-import type { Archive } from '../types/Vault';
+import type { Archive, ReadFault } from '../types/Vault';
 import { pageReader, pageText, pageTexts } from './archivePage';
 import type { Shelf } from './shelf';
 import { createSlot, type Slot } from './slot';
@@ -35,8 +35,21 @@ function byMonth(reports: readonly WakeSession[]): Map<LocalMonth, WakeSession[]
   return months;
 }
 
+interface PagedArchive extends Archive {
+  /** What is wrong with the pages that have been opened. */
+  fault(): ReadFault | undefined;
+  setDamageAside(): Promise<void>;
+}
+
+const rewrite = (slot: Slot, reports: readonly WakeSession[]): Promise<void> =>
+  reports.length > 0 ? slot.write(pageText(reports)) : slot.remove();
+
 /** The keys are the archive's only index, so there is none to fall out of step with the pages. */
-export function createArchive(shelf: Shelf): Archive {
+export function createArchive(shelf: Shelf): PagedArchive {
+  const faultyPages = new Map<string, Page>();
+  const pagesThatAre = (fault: ReadFault): Page[] =>
+    [...faultyPages.values()].filter(({ slot }) => slot.fault() === fault);
+
   async function addresses(): Promise<Address[]> {
     const found = (await shelf.names()).flatMap((name) => {
       const [, month, number] = PAGE_NAME.exec(name) ?? [];
@@ -48,7 +61,9 @@ export function createArchive(shelf: Shelf): Archive {
   async function openPage(address: Address): Promise<Page> {
     const slot = createSlot(shelf, nameOf(address));
     await slot.fetch();
-    return { slot, reports: slot.open(pageReader) };
+    const page = { slot, reports: slot.open(pageReader) };
+    if (slot.fault()) faultyPages.set(nameOf(address), page);
+    return page;
   }
 
   async function openMonth(month: LocalMonth): Promise<Page[]> {
@@ -84,9 +99,12 @@ export function createArchive(shelf: Shelf): Archive {
     async remove({ id, date }) {
       for (const { slot, reports } of await openMonth(monthOf(date))) {
         const others = reports.filter((report) => report.id !== id);
-        if (others.length === reports.length) continue;
-        await (others.length > 0 ? slot.write(pageText(others)) : slot.remove());
+        if (others.length < reports.length) await rewrite(slot, others);
       }
+    },
+    fault: () => (['newer', 'damaged'] as const).find((fault) => pagesThatAre(fault).length > 0),
+    async setDamageAside() {
+      for (const { slot, reports } of pagesThatAre('damaged')) await rewrite(slot, reports);
     },
   };
 }

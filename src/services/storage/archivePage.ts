@@ -1,8 +1,8 @@
-import type { Instant } from '../../domain/time/types';
 import type { TimelineEvent, WakeSession } from '../../domain/wake/types';
 import {
   anyList,
   anyObject,
+  epochTime,
   pooled,
   rowOf,
   whole,
@@ -17,8 +17,7 @@ import { exceedsBytes } from './textSize';
 
 export const MAX_PAGE_BYTES = 512 * 1024;
 
-const LAST_INSTANT = Date.UTC(9999, 11, 31);
-const epochTime = whole<Instant>({ min: -LAST_INSTANT, max: LAST_INSTANT });
+const gap = whole({ min: Number.MIN_SAFE_INTEGER, max: Number.MAX_SAFE_INTEGER });
 
 /** Each event is what happened, and the milliseconds since the one before. */
 function timeline(pool: unknown[]): Codec<readonly TimelineEvent[]> {
@@ -28,7 +27,7 @@ function timeline(pool: unknown[]): Codec<readonly TimelineEvent[]> {
       let at = 0;
       return anyList.read(stored).map((each) => {
         const pair = anyList.read(each);
-        at += epochTime.read(pair[1]);
+        at = epochTime.read(at + gap.read(pair[1]));
         return { at, ...happening.read(pair[0]) } as TimelineEvent;
       });
     },

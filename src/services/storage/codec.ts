@@ -56,7 +56,9 @@ export const oneOf = <Value>(choices: readonly Value[]): Codec<Value> =>
 export const membersOf = <Union extends string>(members: Record<Union, true>): Union[] =>
   Object.keys(members) as Union[];
 
-const DATE = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+// Years outside this range are damage, and would overflow the calendar's arithmetic.
+const YEARS: Bounds = { min: Date.UTC(1000, 0), max: Date.UTC(3000, 0) - 1 };
+const DATE = /^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const TIME_WITH_OFFSET = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
 
 export const localDate = plain<LocalDate>(
@@ -64,11 +66,12 @@ export const localDate = plain<LocalDate>(
   (stored) => typeof stored === 'string' && DATE.test(stored),
 );
 
+export const epochTime = whole<Instant>(YEARS);
+
 export const isoTime: Codec<Instant> = {
   read(stored) {
     const iso = text.read(stored);
-    const at = TIME_WITH_OFFSET.test(iso) ? Date.parse(iso) : NaN;
-    return Number.isNaN(at) ? expected('an ISO 8601 time') : at;
+    return epochTime.read(TIME_WITH_OFFSET.test(iso) ? Date.parse(iso) : NaN);
   },
   write: (at) => new Date(at).toISOString(),
 };

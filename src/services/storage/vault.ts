@@ -1,7 +1,7 @@
 import type { WakeSession } from '../../domain/wake/types';
 import type { Clock } from '../types/Clock';
 import type { KeyValueStore } from '../types/KeyValueStore';
-import type { CollectionName, StoredData, Vault, VaultReading } from '../types/Vault';
+import type { CollectionName, ReadFaults, StoredData, Vault, VaultReading } from '../types/Vault';
 import { createArchive } from './archive';
 import { createCollections } from './layout';
 import { saveInOrder } from './saveInOrder';
@@ -23,7 +23,7 @@ const withoutBlanks = <Value>(entries: [string, Value | undefined][]): Record<st
 
 export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>): Vault {
   const shelf = createShelf(keyValues);
-  const archive = createArchive(shelf);
+  let archive = createArchive(shelf);
   const collections = createCollections(shelf);
   const allNames = Object.keys(collections) as CollectionName[];
 
@@ -34,6 +34,11 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
     return result;
   }
 
+  const faults = (): ReadFaults =>
+    withoutBlanks(
+      Object.entries({ ...collections, archive }).map(([name, each]) => [name, each.fault()]),
+    );
+
   async function read(names: readonly CollectionName[]): Promise<VaultReading> {
     await Promise.all(names.map((name) => collections[name].fetch()));
     const zone = clock.zone();
@@ -41,8 +46,13 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
       collections[name].open({ alarms: collections.alarms.stored(), zone });
     return {
       data: withoutBlanks(names.map((name) => [name, open(name)])),
-      faults: withoutBlanks(allNames.map((name) => [name, collections[name].fault()])),
+      faults: faults(),
     };
+  }
+
+  async function startOver(): Promise<void> {
+    archive = createArchive(shelf);
+    await read(allNames);
   }
 
   const rewrite = <Name extends CollectionName>(name: Name): Promise<void> =>
@@ -50,11 +60,12 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
 
   return {
     archive: {
-      months: () => inTurn(archive.months),
+      months: () => inTurn(() => archive.months()),
       read: (month) => inTurn(() => archive.read(month)),
       add: (reports) => inTurn(() => archive.add(reports)),
       remove: (report) => inTurn(() => archive.remove(report)),
     },
+    faults,
     load: () => inTurn(() => read(allNames)),
     reread: () =>
       inTurn(() => read(allNames.filter((name) => collections[name].fault() === 'unreadable'))),
@@ -63,18 +74,18 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
         for (const name of allNames) {
           if (collections[name].fault() === 'damaged') await rewrite(name).catch(() => undefined);
         }
-        return read([]);
+        await archive.setDamageAside().catch(() => undefined);
       }),
     save: (data) => inTurn(() => saveInOrder(data, collections)),
     replaceAll: (data, archived) =>
       inTurn(async () => {
         await shelf.replace(await contentsOf(data, archived));
-        await read(allNames);
+        await startOver();
       }),
     eraseAll: () =>
       inTurn(async () => {
         await shelf.erase();
-        await read(allNames);
+        await startOver();
       }),
   };
 }

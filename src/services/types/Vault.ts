@@ -26,7 +26,7 @@ export type CollectionName = keyof StoredData;
  */
 export type ReadFault = 'unreadable' | 'newer' | 'damaged';
 
-export type ReadFaults = Readonly<Partial<Record<CollectionName, ReadFault>>>;
+export type ReadFaults = Readonly<Partial<Record<CollectionName | 'archive', ReadFault>>>;
 
 export interface VaultReading {
   /** Lacks the collections that were never written or could not be read. */
@@ -51,8 +51,10 @@ export interface Vault {
   load(): Promise<VaultReading>;
   /** Tries the unreadable collections again: gives those that now open, and all faults left. */
   reread(): Promise<VaultReading>;
-  /** Sets damaged text aside now and stores what was saved from it. Gives the faults left. */
-  setDamageAside(): Promise<VaultReading>;
+  /** Sets damaged text aside now and stores what was saved from it. Never rejects. */
+  setDamageAside(): Promise<void>;
+  /** The archive's are known only for the pages that have been read. */
+  faults(): ReadFaults;
   /** Writes the collections that changed, in an order that is safe to interrupt. False if any is left unsaved. */
   save(data: StoredData): Promise<boolean>;
   /** Replaces everything, archive included, or nothing, even if the app is killed. Rejects if nothing. */

@@ -29,7 +29,9 @@ const IS_KNOWN_DETAIL: Record<EventType, (detail: string) => boolean> = {
     }),
   ),
   missionCompleted: among(MISSION_TYPES),
-  dismissed: among(membersOf<EventDetails['dismissed']>({ byOtherAlarm: true, alreadyUp: true })),
+  dismissed: among(
+    membersOf<EventDetails['dismissed']>({ byOtherAlarm: true, alreadyUp: true, stillAwake: true }),
+  ),
 };
 
 const eventType = oneOf(Object.keys(IS_KNOWN_DETAIL) as EventType[]);

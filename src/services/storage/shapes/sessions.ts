@@ -1,4 +1,4 @@
-import { newDraft } from '../../../domain/alarms/draft';
+import { defaultSettings } from '../../../domain/alarms/draft';
 import type { Alarm } from '../../../domain/alarms/types';
 import type { ById } from '../../../domain/byId';
 import { DEFAULT_PREFERENCES } from '../../../domain/preferences';
@@ -91,7 +91,7 @@ export function readSession(
       stored.utcOffsetMinutes ?? utcOffsetMinutes(isoTime.read(stored.rangAt), zone),
     settings:
       stored.settings ??
-      settingsShape.write(alarms[String(stored.alarmId)] ?? newDraft(DEFAULT_PREFERENCES)),
+      settingsShape.write(alarms[String(stored.alarmId)] ?? defaultSettings(DEFAULT_PREFERENCES)),
   });
   if (session.state === 'completed' && stored.playedMission === undefined) {
     const completion = events.find((event) => event.type === 'missionCompleted');
