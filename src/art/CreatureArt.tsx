@@ -4,7 +4,6 @@ import { speciesById } from '../domain/creatures/species';
 import { drawCreature } from './drawCreature';
 import { drawnOnce } from './drawnOnce';
 import type { Pose } from './pen/face';
-import { SILHOUETTE } from './pen/palette';
 import { flipped } from './pen/paths';
 import { reshaped, silhouetteOf } from './pen/strokes';
 import { Picture } from './Picture';
@@ -21,7 +20,7 @@ interface Props {
 const draw = drawnOnce(
   (speciesId: string, stage: 0 | 1 | 2, pose: Pose, silhouette: boolean, turned: boolean) => {
     const creature = drawCreature(speciesById(speciesId).id, stage, pose);
-    const drawing = silhouette ? silhouetteOf(creature, SILHOUETTE) : creature;
+    const drawing = silhouette ? silhouetteOf(creature) : creature;
     return turned ? reshaped(drawing, flipped) : drawing;
   },
 );

@@ -10,6 +10,7 @@ import {
   ORANGE,
   PEACH,
   PINE,
+  TEAL,
   WHITE,
 } from './pen/palette';
 import { blossom, drop, groundShadow, leaf, snore, sparkles } from './pen/parts';
@@ -62,7 +63,7 @@ const SCENES = {
       ],
       [52, 61, 1, -5],
     ),
-    put(mug(), [92, 96, 1.05]),
+    put(mug(TEAL), [92, 96, 1.05]),
   ],
   progress: (): Sketch => [
     groundShadow(38),

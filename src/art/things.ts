@@ -1,5 +1,5 @@
 import { face, type Pose } from './pen/face';
-import { BARK, CREAM, FOAM, GOLD, GREEN, ORANGE, RED, SKY, TEAL } from './pen/palette';
+import { BARK, CREAM, FOAM, GOLD, GREEN, ORANGE, RED, SKY, type Tone } from './pen/palette';
 import { box, dots, oval, pair, placed, wheel } from './pen/paths';
 import { cord, gleam, line, patch, put, shaded, solid, type Sketch } from './pen/strokes';
 
@@ -24,9 +24,9 @@ export const MOON = 'M4-20C-9-22-20-12-20 0C-20 12-10 21 2 20C10 19 16 15 19 8C2
 export const cloud = (): Sketch =>
   shaded(dots([-13, 3, 7], [13, 3, 7], [-3, -3, 10], [5, 2, 8]) + box(-14, 1, 28, 9, 2), FOAM);
 
-export const mug = (): Sketch => [
-  cord('M11-6C23-8 23 8 10 7', TEAL.lit, 3),
-  shaded('M-13-11L13-11L12 6Q11 13 4 13L-4 13Q-11 13-12 6Z', TEAL),
+export const mug = (glaze: Tone): Sketch => [
+  cord('M11-6C23-8 23 8 10 7', glaze.lit, 3),
+  shaded('M-13-11L13-11L12 6Q11 13 4 13L-4 13Q-11 13-12 6Z', glaze),
   solid(oval(0, -11, 13.6, 3.4), BARK.shade),
   gleam('M-4-18C-8-22 0-24-4-29M5-18C1-22 9-24 5-29', 2.2),
 ];

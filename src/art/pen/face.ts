@@ -7,14 +7,14 @@ export type Pose = 'awake' | 'dozing';
 interface Expression {
   /** From the middle of the face to each eye. */
   gap?: number;
-  eyes?: 'wide' | 'keen' | 'drowsy' | 'wink';
+  eyes?: 'wide' | 'keen' | 'drowsy' | 'wink' | 'content';
   mouth?: keyof typeof MOUTHS;
 }
 
 const OPEN_EYE = oval(0, 0, 3.5, 4.3);
-const HALF_EYE = 'M-5.4 .4Q-1.4-3 3.6-2.6C4.8 5-2.6 6-3.6 1.2Q-5.4 2-5.4 .4Z';
+const HALF_EYE = 'M-5.2-.8Q-1-3.6 3.6-1.8C4.4 5.6-3.4 6-3.6 .4Q-5.4 .8-5.2-.8Z';
 const SHUT_EYE = 'M-3.8 .5Q0 4.6 3.8 .5';
-const WINKING_EYE = 'M-3.8 1.5Q0-3.4 3.8 1.5';
+const SMILING_EYE = 'M-3.8 1.5Q0-3.4 3.8 1.5';
 const GLINTS = oval(-1.1, -1.6, 1.45) + oval(1.3, 1.7, 0.7);
 
 const MOUTHS = {
@@ -36,12 +36,14 @@ export function face(pose: Pose, expression: Expression = {}): Sketch {
   const cheeks = patch(pair(oval(gap + 4.5, 6.5, 3.9, 2.5), 0), BLUSH, 0.85);
   if (pose === 'dozing') return [cheeks, line(both(SHUT_EYE)), mouth !== 'none' && MOUTHS.smile];
 
+  if (eyes === 'content') return [cheeks, line(both(SMILING_EYE), INK, 2.2), MOUTHS[mouth]];
+
   const open = eyes === 'wink' ? left : both;
   return [
     cheeks,
     patch(eyes === 'drowsy' ? pair(left(HALF_EYE), 0) : open(OPEN_EYE), INK),
     patch(open(eyes === 'drowsy' ? oval(-0.8, 0.4, 1.15) : GLINTS), WHITE),
-    eyes === 'wink' && line(placed(WINKING_EYE, [gap, 0]), INK, 2.2),
+    eyes === 'wink' && line(placed(SMILING_EYE, [gap, 0]), INK, 2.2),
     eyes === 'keen' && line(pair(left('M-3.4-7.6Q-.4-9.6 2.8-7.4'), 0)),
     MOUTHS[mouth],
   ];

@@ -1,4 +1,4 @@
-import { INK, WHITE, type Tone } from './palette';
+import { INK, SILHOUETTE, WHITE, type Tone } from './palette';
 import { litSide, placed, type PathData, type Spot } from './paths';
 
 /** One SVG path. */
@@ -42,9 +42,12 @@ export const line = (d: PathData, stroke = INK, strokeWidth = LINE_WIDTH): Layer
 
 export const solid = (d: PathData, fill: string): Layer => ({ ...line(d), fill });
 
+/** Ink under a whole shape and a little beyond it, which shows as an outline once painted over. */
+export const inked = (d: PathData): Layer => ({ ...solid(d, INK), strokeWidth: LINE_WIDTH * 2 });
+
 /** A rounded form. Shapes that overlap share one outline. */
 export const shaded = (d: PathData, tone: Tone): Drawing => [
-  line(d, INK, LINE_WIDTH * 2),
+  inked(d),
   patch(d, tone.shade),
   patch(litSide(d), tone.lit),
 ];
@@ -60,12 +63,16 @@ export const gleam = (d: PathData, width = 2.6): Layer => ({
   opacity: 0.7,
 });
 
-/** The outline of a drawing, filled with one color. What can be seen through casts none. */
-export const silhouetteOf = (drawing: Drawing, color: string): Drawing =>
-  drawing
-    .filter((layer) => layer.opacity === undefined)
-    .map((layer) => ({
-      ...layer,
-      fill: layer.fill === 'none' ? 'none' : color,
-      stroke: layer.stroke && color,
-    }));
+export const recolored = (drawing: Drawing, recolor: (color: string) => string): Drawing =>
+  drawing.map((layer) => ({
+    ...layer,
+    fill: layer.fill === 'none' ? 'none' : recolor(layer.fill),
+    stroke: layer.stroke && recolor(layer.stroke),
+  }));
+
+/** Every form is outlined in ink, so those layers alone make the whole shape. */
+export const silhouetteOf = (drawing: Drawing): Drawing =>
+  recolored(
+    drawing.filter(({ stroke }) => stroke === INK),
+    () => SILHOUETTE,
+  );

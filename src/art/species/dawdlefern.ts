@@ -31,7 +31,7 @@ const frond = (): Sketch => [
   cord('M0 4C-1-12-1-26 4-33C9-39 16-33 12-29', GREEN.lit, 2),
 ];
 
-const head = (pose: Pose, eyes: 'wide' | 'drowsy', mouth: 'smile' | 'laugh'): Sketch => [
+const head = (pose: Pose, eyes: 'wide' | 'content', mouth: 'smile' | 'laugh'): Sketch => [
   put(face(pose, { gap: 7.5, eyes, mouth }), [0, 0, 0.92]),
 ];
 
@@ -80,6 +80,6 @@ export const dawdlefern: Stages = [
     put(shell(), [47, 74, 1.38]),
     put(blossom(PEACH), [65, 51, 0.85], [21, 90, 0.6]),
     patch(dots([98, 94, 1.8], [92, 99, 1.3], [102, 89, 1.1]), GOLD.shade),
-    put(head(pose, 'drowsy', 'smile'), [98, 68, 1.05]),
+    put(head(pose, 'content', 'laugh'), [98, 68, 1.05]),
   ],
 ];

@@ -15,7 +15,7 @@ const gills = (): Sketch => [
 ];
 
 const nightcap = (cap: PathData, spots: PathData, [x, y]: Spot): Sketch => [
-  patch(cap, PLUM.lit),
+  solid(cap, PLUM.lit),
   patch('M-35 2Q0-5 24-4Q24-12 21-19C26-11 36-6 36 2Q36 7 28 6Q0 2-28 6Q-36 7-35 2Z', PLUM.shade),
   line(cap),
   patch(spots, CREAM.lit),

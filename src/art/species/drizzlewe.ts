@@ -18,7 +18,7 @@ const FLEECE = dots(
 );
 const BOOT = 'M-4-10L4-10L4-5C9-5 9 1 6 1L-4 1Z';
 
-const head = (pose: Pose, eyes: 'wide' | 'drowsy', mouth: 'whiskery' | 'laugh'): Sketch => [
+const head = (pose: Pose, eyes: 'wide' | 'wink', mouth: 'whiskery' | 'laugh'): Sketch => [
   solid(pair(placed(LEAF, [12, -4, 0.75, 108]), 0), NAVY.lit),
   shaded('M0-15C11-15 16-7 16 2C16 11 9 16 0 16C-9 16-16 11-16 2C-16-7-11-15 0-15Z', SKY),
   shaded(dots([-9, -13, 5.5], [9, -13, 5.5], [0, -15, 7.5]), FOAM),
@@ -53,6 +53,6 @@ export const drizzlewe: Stages = [
     shaded(dots([72, 76, 9], [96, 74, 8], [84, 80, 10]), FOAM),
     shaded(pair(oval(66, 46, 10), 85), GOLD),
     line(pair('M71 41C62 37 58 49 66 51Q70 50 68 46', 85), BARK.lit, 1.6),
-    put(head(pose, 'drowsy', 'whiskery'), [85, 58, 1.12]),
+    put(head(pose, 'wink', 'whiskery'), [85, 58, 1.12]),
   ],
 ];

@@ -44,7 +44,7 @@ export const hobnook: Stages = [
     solid(box(33, 43, 54, 7, 3.5), IRON.lit),
     solid(box(42, 54, 37, 21, 9), BUTTER.lit),
     gleam('M36 78Q35 84 37 89'),
-    put(face(pose, { gap: 9, eyes: 'drowsy' }), [61, 62, 0.92]),
+    put(face(pose, { gap: 9, mouth: 'laugh' }), [61, 62, 0.92]),
     put(grate(), [61, 95, 0.88]),
   ],
   (pose) => [

@@ -71,7 +71,7 @@ export const kindlepip: Stages = [
     shaded(oval(77, 46, 20, 18), BUTTER),
     gleam('M62 40Q64 35 69 33'),
     put([solid(WING, GOLD.lit), line('M-6-3L3-2M-1 2L5 2', GOLD.shade)], [55, 82, 1.15, -4]),
-    solid('M77 56C73 63 77 68 80 65C83 68 87 63 83 56Z', RED.lit),
+
     put(beaked(pose, 'keen'), [80, 46, 0.92]),
   ],
 ];

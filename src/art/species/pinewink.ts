@@ -1,6 +1,6 @@
 import { face, type Pose } from '../pen/face';
 import { BARK, CARAMEL, CREAM, GOLD, GREEN, PINE } from '../pen/palette';
-import { groundShadow } from '../pen/parts';
+import { groundShadow, LEAF } from '../pen/parts';
 import { box, oval, pair, placed, type Spot } from '../pen/paths';
 import { cord, line, put, shaded, solid, type Sketch } from '../pen/strokes';
 import type { Stages } from './stages';
@@ -37,8 +37,20 @@ const owl = (pose: Pose): Sketch => [
 export const pinewink: Stages = [
   (pose) => [
     groundShadow(19),
-    put(stalk(), [60, 58, 0.9]),
-    solid(pair(placed(FOLDED_WING, [38, 87, 0.62, 22])), PINE.lit),
+    put(stalk(), [60, 58, 1.2]),
+    solid(
+      pair(
+        placed(
+          LEAF,
+          [52, 99, 0.6, -124],
+          [46, 94, 0.62, -114],
+          [43, 87, 0.66, -104],
+          [42, 79, 0.58, -92],
+          [43, 71, 0.48, -72],
+        ),
+      ),
+      CARAMEL.shade,
+    ),
     put(owl(pose), [60, 83, 0.82]),
   ],
   (pose) => [

@@ -65,7 +65,7 @@ export const radlop: Stages = [
       CREAM,
     ),
     patch(placed(oval(0, 0, 5, 2.6), [88, 95, 1, -42]), PEACH.shade),
-    patch(oval(66, 93, 9, 8), PEACH.lit),
+
     line('M48 84Q49 92 55 92Q59 90 55 85'),
     solid('M44 68L82 68Q82 77 75 79L70 76L64 83L58 76L51 79Q44 76 44 68Z', PINE.lit),
     put(head(pose, 'keen'), [65, 53, 0.98, 4]),

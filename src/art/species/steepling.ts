@@ -1,5 +1,5 @@
 import { face } from '../pen/face';
-import { BARK, BLUE, CREAM, FOAM, GOLD, INK, PEACH, SKY, WHITE } from '../pen/palette';
+import { BARK, BLUE, CREAM, FOAM, GOLD, PEACH, SKY, WHITE } from '../pen/palette';
 import { drop, DROP, groundShadow } from '../pen/parts';
 import { box, dots, oval, pair, placed, type Spot } from '../pen/paths';
 import {
@@ -41,16 +41,14 @@ const feet = (...spots: readonly Spot[]): Sketch =>
 export const steepling: Stages = [
   (pose) => [
     groundShadow(27),
-    gleam('M52 58C47 53 56 50 52 44M64 57C59 51 69 47 64 40'),
+    cord('M50 57C45 52 54 49 50 43M62 56C57 50 67 46 62 39', FOAM.lit, 1.8),
     feet([49, 110, 0.9], [68, 110, 0.9]),
     reshaped(put(ear(), [37, 82, 0.85]), (path) => pair(path, 58)),
     shaded('M34 69L82 69C84 92 76 104 58 104C40 104 32 92 34 69Z', SKY),
     solid(oval(58, 69, 25, 6), FOAM.lit),
     patch(oval(58, 69.6, 20, 3.2), BARK.lit),
     put(face(pose, { gap: 11, mouth: 'none' }), [59, 85]),
-    line('M60 92C60 101 70 103 74 96', INK, 9.6),
-    line('M60 88L60 92C60 101 70 103 74 96', SKY.lit, 6),
-    patch(oval(60, 89, 5.6, 3.6), SKY.lit),
+    solid('M55 88C53 104 68 108 84 104Q91 102 90 97Q88 93 83 96C72 100 63 100 63 88', SKY.lit),
   ],
   (pose) => [
     groundShadow(32, 56),

@@ -2,21 +2,25 @@ import { face, type Pose } from '../pen/face';
 import { BLUE, BUTTER, CREAM, FOAM, GOLD, INK, ORANGE, SKY, WHITE } from '../pen/palette';
 import { groundShadow } from '../pen/parts';
 import { box, dots, oval, pair, type Spot } from '../pen/paths';
-import { gleam, line, patch, put, shaded, solid, type Sketch } from '../pen/strokes';
+import { gleam, inked, line, patch, put, shaded, solid, type Sketch } from '../pen/strokes';
 import type { Stages } from './stages';
 
 const BODY =
   'M8-26C24-26 34-15 34 0C34 15 24 22 6 22C-22 22-39 12-38-16C-44-17-48-22-47-28C-42-28-37-26-35-22C-33-27-28-29-23-28C-23-22-26-18-31-16C-30-8-22-4-18-10C-13-20-4-26 8-26Z';
 
 const whale = (pose: Pose, mouth: 'smile' | 'laugh' | 'yawn', faceSize: number): Sketch => [
-  line(BODY, INK, 3.6),
+  inked(BODY),
   patch(BODY, BLUE.lit),
   patch('M-37.4-6C-30 12-6 12 8 12L8 22C-18 22-35 14-37.4-6Z', BLUE.shade),
   patch('M-12 20C-6 8 18 10 33 6C31 17 22 22 6 22Q-4 22-12 20Z', FOAM.lit),
   line('M4 14L2 20M13 13L12 20M22 12L20 18', FOAM.shade, 1.4),
   gleam('M-7-15Q-2-21 6-21'),
   solid('M-13 6C-20 10-21 17-19 21C-12 21-5 16-4 9', BLUE.lit),
-  put(face(pose, { gap: 9, mouth }), [14, -5, faceSize]),
+  put(face(pose, { gap: 9, mouth, eyes: mouth === 'yawn' ? 'content' : 'wide' }), [
+    14,
+    -5,
+    faceSize,
+  ]),
 ];
 
 const spout = (): Sketch => [

@@ -1,0 +1,33 @@
+import type { Copy } from '../../copy';
+
+export const greeting: Copy['greeting'] = {
+  title: 'Buenos días',
+  napTitle: 'Hola de nuevo',
+  upAt: 'En pie: {{time}}',
+  missionTime: 'Misión',
+  snoozes: 'Pospuesta',
+  seeReport: 'Ver informe',
+  earned: 'Has ganado',
+  recheck: {
+    title: '«¿Sigues en pie?»: {{time}}',
+    detail: 'Responde en un minuto o la alarma volverá a sonar.',
+  },
+  dueSoon: {
+    title_one: 'Otra alarma sonará en menos de una hora',
+    title_other: '{{count}} alarmas más sonarán en menos de una hora',
+    skip_one: 'Saltarla esta vez',
+    skip_other: 'Saltarlas esta vez',
+    skipped_one: 'Alarma saltada esta vez',
+    skipped_other: '{{count}} alarmas saltadas esta vez',
+  },
+  rewards: {
+    streak: 'Día {{days}} de tu racha',
+    xp: '{{name}} ganó {{xp}} PX',
+    level: '{{name}} subió al nivel {{level}}',
+    newLevel: 'Nuevo nivel',
+    newForm: 'Nueva forma',
+    discovery: 'Nueva criatura',
+    joined: '{{name}} se unió a ti',
+    achievement: 'Logro',
+  },
+};
