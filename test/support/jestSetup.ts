@@ -6,9 +6,12 @@ jest.mock(
 );
 
 // It asks for the UI thread's runtime, which Jest has not, and the library's own set-up misses it.
-jest.mock('react-native-gesture-handler/src/handlers/gestures/installUIRuntimeBindings', () => ({
-  installUIRuntimeBindings() {},
-}));
+jest.mock(
+  'react-native-gesture-handler/lib/module/handlers/gestures/installUIRuntimeBindings',
+  () => ({
+    installUIRuntimeBindings() {},
+  }),
+);
 
 // The bottom sheet hands its hooks dependency lists, and Reanimated warns of each.
 jest.mock('react-native-reanimated', () => {
