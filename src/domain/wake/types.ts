@@ -6,7 +6,7 @@ import type { Instant, LocalDate } from '../time/types';
 /** `recheck` is the ring that follows an unanswered "Still awake?". */
 export type RingKind = 'alarm' | 'test' | 'nap' | 'recheck';
 
-interface Ring {
+export interface Ring {
   /** Shared by a ring, its notifications, its session and its outcome. */
   id: string;
   kind: RingKind;
@@ -39,7 +39,8 @@ export interface EventDetails {
   missionStarted: MissionType | `${MissionType}:${SwapReason}`;
   missionFailedAttempt: AttemptFailure;
   missionCompleted: MissionType;
-  dismissed: 'byOtherAlarm' | 'alreadyUp';
+  /** `stillAwake` follows the first dismissal, when "Still awake?" is answered. */
+  dismissed: 'byOtherAlarm' | 'alreadyUp' | 'stillAwake';
 }
 
 export type EventType = keyof EventDetails;
@@ -69,4 +70,10 @@ export interface WakeSession extends Ring {
   reward: Reward | null;
   /** Oldest first. */
   events: readonly TimelineEvent[];
+}
+
+/** A snooze that was asked for. Its sessions ring on until the phone has armed it. */
+export interface PendingSnooze {
+  at: Instant;
+  sessionIds: readonly string[];
 }
