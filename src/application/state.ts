@@ -1,7 +1,7 @@
 import { DEFAULT_PREFERENCES } from '../domain/preferences';
 import { EMPTY_TALLY } from '../domain/progress/tally';
 import type { Instant, LocalMonth } from '../domain/time/types';
-import type { WakeSession } from '../domain/wake/types';
+import type { PendingSnooze, WakeSession } from '../domain/wake/types';
 import type { PermissionState } from '../services/types/common';
 import type { ReadFaults, StoredData } from '../services/types/Vault';
 
@@ -26,16 +26,17 @@ export interface ArmingStatus {
   firstUnarmedAt: Instant | null;
 }
 
-export interface WakeFlow {
+export interface WakeStatus {
   /** The session whose mission is on screen. */
   playingId: string | null;
   /** An "I'm already up" mission. It is stored only once completed. */
   earlySession: WakeSession | null;
-  /** Asked for, and ringing on until it is armed. */
-  pendingSnooze: { at: Instant; sessionIds: readonly string[] } | null;
+  pendingSnooze: PendingSnooze | null;
   snoozeFailed: boolean;
   /** "Good morning" is `ready` once the completion is saved and the phone's alerts follow it. */
   greeting: { sessionId: string; ready: boolean } | null;
+  /** The recheck whose "Still awake?" is being asked. */
+  askingId: string | null;
   /** A report that the navigator should open. */
   reportToShow: string | null;
 }
@@ -58,7 +59,7 @@ export interface State extends StoredData {
   storage: StorageStatus;
   phone: PhoneStatus;
   arming: ArmingStatus;
-  wake: WakeFlow;
+  wake: WakeStatus;
   attention: Attention;
   history: History;
 }
@@ -86,6 +87,7 @@ export const STATE_AT_LAUNCH: State = {
     pendingSnooze: null,
     snoozeFailed: false,
     greeting: null,
+    askingId: null,
     reportToShow: null,
   },
   attention: { touchedAt: null, interactedAt: null },

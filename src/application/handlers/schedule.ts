@@ -1,0 +1,58 @@
+import { withEntities, withoutIds } from '../../domain/byId';
+import { accept } from '../../domain/result';
+import { armedRingIds, type Plan } from '../../notifications/planner';
+import type { ScheduleAction } from '../actions';
+import { selectMayNotify } from '../selectors/alarms';
+import type { State } from '../state';
+import type { Handled } from './handled';
+
+function withScheduledIds(state: State, plan: Plan, heldIds: ReadonlySet<string>): State['alarms'] {
+  const idsByAlarm = new Map<string | null, string[]>();
+  for (const { id, rings } of plan.alerts.filter((alert) => heldIds.has(alert.id))) {
+    for (const { alarmId } of rings) {
+      idsByAlarm.set(alarmId, [...(idsByAlarm.get(alarmId) ?? []), id]);
+    }
+  }
+  const alarms = Object.values(state.alarms).map((alarm) => {
+    const scheduledIds = (idsByAlarm.get(alarm.id) ?? []).sort();
+    return scheduledIds.join() === alarm.scheduledIds.join() ? alarm : { ...alarm, scheduledIds };
+  });
+  return withEntities(state.alarms, alarms);
+}
+
+function record(state: State, plan: Plan, heldIds: ReadonlySet<string>): State {
+  const armedIds = armedRingIds(plan, heldIds);
+  // An edit during the run has a run of its own coming, so only unchanged rings are marked.
+  const marked = plan.rings.flatMap(({ id, scheduledFor }) => {
+    const ring = state.rings[id];
+    if (ring?.scheduledFor !== scheduledFor) return [];
+    // A ring that could not be submitted again may well still be with the phone.
+    const armed = armedIds.has(id) || (ring.armed && selectMayNotify(state));
+    return armed === ring.armed ? ring : { ...ring, armed };
+  });
+  const failed = plan.rings.filter(({ id }) => !armedIds.has(id));
+  const gaps = [...failed.map(({ scheduledFor }) => scheduledFor), plan.firstUnfitAt ?? Infinity];
+  const firstGap = Math.min(...gaps);
+  return {
+    ...state,
+    alarms: withScheduledIds(state, plan, heldIds),
+    rings: withEntities(state.rings, marked),
+    arming: {
+      failedRingIds: failed.map(({ id }) => id),
+      firstUnarmedAt: Number.isFinite(firstGap) ? firstGap : null,
+    },
+  };
+}
+
+export function handleSchedule(state: State, action: ScheduleAction): Handled {
+  switch (action.type) {
+    case 'schedule/plan': {
+      const plannedIds = new Set(action.plan.rings.map(({ id }) => id));
+      const crowdedOut = Object.keys(state.rings).filter((id) => !plannedIds.has(id));
+      const rings = withEntities(withoutIds(state.rings, crowdedOut), action.plan.rings);
+      return accept({ ...state, rings });
+    }
+    case 'schedule/record':
+      return accept(record(state, action.plan, action.heldIds));
+  }
+}

@@ -1,0 +1,78 @@
+import { expect, it } from 'vitest';
+import { bedside } from '../../support/bedside';
+import { instant } from '../../support/fakeClock';
+
+const VICTORY = {
+  type: 'battle',
+  victory: { leadSpeciesId: 'kindlepip', wildSpeciesId: 'radlop', difficulty: 'normal' },
+};
+
+it.each([1, 2, 3, 4, 5, 6, 7])('rewards once when the app dies after %i writes', async (writes) => {
+  const app = await bedside();
+  await app.save('a');
+  await app.sleepUntil('2026-06-01T07:00');
+  await app.startMission();
+  let left = writes;
+  app.phone.keyValues.writes.failWhen(() => left-- <= 0);
+  await app.complete(VICTORY);
+  app.phone.kill();
+  app.phone.keyValues.writes.heal();
+  await app.relaunch();
+  await app.relaunch();
+
+  expect(app.stored('sessions')).toMatchObject([{ state: 'completed' }]);
+  expect(app.stored('creatures').map(({ xp }) => xp)).toEqual([20, 0]);
+  expect(app.state().tally.feats.battle).toBe(1);
+  expect(app.state().achievements.firstWake.unlockedAt).toBe(instant('2026-06-01T07:00'));
+});
+
+it('rings, and can be stopped, when nothing at all can be read', async () => {
+  const app = await bedside();
+  await app.save('a');
+  const stored = app.phone.keyValues.snapshot();
+  app.phone.keyValues.reads.failAlways();
+  await app.sleepUntil('2026-06-01T07:01');
+  expect(app.phone.speaker.isAudible()).toBe(true);
+  await app.complete();
+  expect(app.phone.speaker.isAudible()).toBe(false);
+  expect(app.phone.notifier.scheduled()[0].fireAt).toBe(instant('2026-06-02T07:00'));
+  expect(app.phone.keyValues.snapshot()).toEqual(stored);
+
+  app.phone.keyValues.reads.heal();
+  await app.until('2026-06-01T07:03');
+  expect(app.stored('sessions')).toMatchObject([{ state: 'completed' }]);
+  expect(app.stored('alarms')).toHaveLength(1);
+});
+
+it('cancels nothing while the alarms are unreadable', async () => {
+  const app = await bedside();
+  await app.save('a');
+  const before = app.phone.notifier.scheduled();
+  app.phone.keyValues.reads.failWhen((key) => key === 'morrowkin.alarms');
+  await app.relaunch();
+  expect(app.state().alarms).toEqual({});
+  expect(app.phone.notifier.scheduled()).toEqual(expect.arrayContaining(before));
+});
+
+it('keeps a snooze whose session is unreadable', async () => {
+  const app = await bedside();
+  await app.save('a');
+  await app.sleepUntil('2026-06-01T07:00');
+  await app.snooze();
+  app.phone.keyValues.reads.failWhen((key) => key === 'morrowkin.sessions');
+  await app.relaunch();
+  await app.until('2026-06-01T07:05');
+  expect(app.phone.speaker.isAudible()).toBe(true);
+});
+
+it('reports a ring that was scheduled but never stored', async () => {
+  const app = await bedside();
+  app.phone.keyValues.writes.failWhen((key) => key === 'morrowkin.rings');
+  await app.save('a');
+  app.phone.kill();
+  app.phone.keyValues.writes.heal();
+  await app.sleepUntil('2026-06-01T09:00');
+  expect(app.stored('sessions')).toMatchObject([
+    { state: 'missed', rangAt: '2026-06-01T05:00:00.000Z' },
+  ]);
+});
