@@ -136,6 +136,8 @@ export const siren = blown({
   bend: (time, seconds) => (18 * time) / seconds + 0.3 * Math.sin(TAU * 55 * time),
 });
 
+export const buzzer = blown({ harmonics: [1, 0.2], attack: 0.004, release: 0.008 });
+
 /** The note tunes the drum's head. */
 export const snare: Instrument = (hertz) => {
   const rattle = noise(7);

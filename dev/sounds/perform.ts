@@ -1,5 +1,5 @@
 import type { Instrument } from './instruments';
-import { around, fromDecibels, noise, samplesIn, type Signal } from './signal';
+import { fromDecibels, noise, samplesIn, type Signal } from './signal';
 
 interface Part {
   instrument: Instrument;
@@ -26,6 +26,12 @@ function hertzOf(note: string): number {
   return 440 * 2 ** (Number(note.slice(-1)) - 4 + (pitchClass - 9) / 12);
 }
 
+function addAt(loop: Signal, start: number, sound: Signal, level: number): void {
+  for (let index = 0; index < sound.length; index++) {
+    loop[(start + index) % loop.length] += level * sound[index];
+  }
+}
+
 function addPart(loop: Signal, part: Part, steps: number, stepSeconds: number): void {
   let step = 0;
   for (const token of part.notes.match(/[^\s|]+/g) ?? []) {
@@ -33,9 +39,7 @@ function addPart(loop: Signal, part: Part, steps: number, stepSeconds: number): 
     const start = samplesIn(step * stepSeconds);
     const seconds = Number(length) * stepSeconds * (part.hold ?? 1);
     for (const note of chord === '-' ? [] : chord.split('+')) {
-      part.instrument(hertzOf(note), seconds).forEach((value, index) => {
-        loop[(start + index) % loop.length] += part.level * value;
-      });
+      addAt(loop, start, part.instrument(hertzOf(note), seconds), part.level);
     }
     step += Number(length);
   }
@@ -50,11 +54,9 @@ function reverberate(dry: Signal, room: Score['room']): Signal {
     return { delay: samplesIn(0.02 + progress * room.seconds), gain };
   });
   const scale = room.level / Math.hypot(...reflections.map(({ gain }) => gain));
-  return dry.map((value, index) => {
-    let wet = 0;
-    for (const { delay, gain } of reflections) wet += gain * around(dry, index - delay);
-    return value + scale * wet;
-  });
+  const mixed = dry.slice();
+  for (const { delay, gain } of reflections) addAt(mixed, delay, dry, scale * gain);
+  return mixed;
 }
 
 /** Plays a score into a loop. What rings past the end comes in again at the start. */

@@ -2,6 +2,7 @@ import type { BundledSoundId } from '../../src/domain/sounds/bundled';
 import {
   bell,
   brass,
+  buzzer,
   droplet,
   flute,
   glass,
@@ -129,8 +130,8 @@ export const SCORES: Record<BundledSoundId, Score> = {
       },
       { instrument: siren, level: 1.2, hold: 0.88, notes: '-:8 | A5:3 A5:3 C6:2 | -:16' },
       {
-        instrument: horn,
-        level: 1.15,
+        instrument: buzzer,
+        level: 1.5,
         hold: 0.62,
         notes: '-:24 | F#7+G7 F#7+G7 D#7+E7 F#7+G7 F#7+G7 D#7+E7 A7+A#7:2',
       },

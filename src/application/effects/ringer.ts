@@ -1,7 +1,7 @@
 import { fadeShare, playerVolume } from '../../domain/sounds/volume';
 import type { Instant } from '../../domain/time/types';
 import { SECOND } from '../../domain/time/units';
-import { MUTE_MS } from '../../domain/wake/rules';
+import { MUTE_MS, ringTimeOf } from '../../domain/wake/rules';
 import type { WakeSession } from '../../domain/wake/types';
 import type { Unsubscribe } from '../../services/types/common';
 import type { Services } from '../../services/types/Services';
@@ -26,7 +26,7 @@ export function startRinger(store: Store, services: Services): Unsubscribe {
 
   function ring(session: WakeSession, fadeMs: number): Unsubscribe {
     const { soundId, volume, vibrate } = session.settings;
-    const startedAt = session.snoozedUntil ?? session.rangAt;
+    const startedAt = ringTimeOf(session);
     let elapsedMs = Math.max(0, clock.now() - startedAt);
     let cancelStep: Unsubscribe | undefined;
     const level = (): number => playerVolume(volume) * fadeShare(elapsedMs, fadeMs);

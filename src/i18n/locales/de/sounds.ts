@@ -2,7 +2,6 @@ import type { Copy } from '../../copy';
 
 export const sounds: Copy['sounds'] = {
   title: 'Weckton',
-  done: 'Fertig',
   bundled: 'Mitgeliefert',
   imported: 'Deine Töne',
   names: {
@@ -31,7 +30,6 @@ export const sounds: Copy['sounds'] = {
     'Ist Morrowkin geschlossen, klingelt ein Wecker mit eigenem Ton zunächst mit {{fallback}}. Dein Ton übernimmt, sobald du die App öffnest.',
   import: 'Importieren',
   importHint: 'MP3, M4A, AAC, WAV, FLAC oder Ogg, bis {{megabytes}} MB und {{minutes}} Minuten',
-  importing: 'Datei wird geprüft …',
   invitation: 'Wach mit einem Lied oder einer Stimme auf',
   added: '„{{name}}“ importiert',
   refusals: {
@@ -51,17 +49,16 @@ export const sounds: Copy['sounds'] = {
     title: 'Ton bearbeiten',
     name: 'Name',
     rename: 'Umbenennen',
+    renamed: 'Ton umbenannt',
     delete: 'Ton löschen',
     nameEmpty: 'Gib dem Ton einen Namen.',
     nameTooLong: 'Verwende höchstens {{max}} Zeichen.',
   },
   deletion: {
-    title: '„{{name}}“ löschen?',
-    body: 'Das entfernt die Kopie in Morrowkin. Deine Originaldatei bleibt, wo sie ist.',
+    title: 'Diesen Ton löschen?',
+    body: '„{{name}}“ wird aus Morrowkin entfernt. Deine Originaldatei bleibt, wo sie ist.',
     inUse_one: 'Dieser Wecker klingelt dann mit {{fallback}}:',
     inUse_other: 'Diese {{count}} Wecker klingeln dann mit {{fallback}}:',
-    confirm: 'Löschen',
-    keep: 'Behalten',
     done: '„{{name}}“ gelöscht',
   },
 };

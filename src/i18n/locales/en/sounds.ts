@@ -1,6 +1,5 @@
 export const sounds = {
   title: 'Sound',
-  done: 'Done',
   bundled: 'Built in',
   imported: 'Your sounds',
   names: {
@@ -28,7 +27,6 @@ export const sounds = {
     'While Morrowkin is closed, an alarm with your own sound rings with {{fallback}}. Yours takes over when you open the app.',
   import: 'Import',
   importHint: 'MP3, M4A, AAC, WAV, FLAC or Ogg, up to {{megabytes}} MB and {{minutes}} minutes',
-  importing: 'Checking the file…',
   invitation: 'Wake up to a song or a voice',
   added: '“{{name}}” imported',
   refusals: {
@@ -48,17 +46,16 @@ export const sounds = {
     title: 'Edit sound',
     name: 'Name',
     rename: 'Rename',
+    renamed: 'Sound renamed',
     delete: 'Delete sound',
     nameEmpty: 'Give the sound a name.',
     nameTooLong: 'Use at most {{max}} characters.',
   },
   deletion: {
-    title: 'Delete “{{name}}”?',
-    body: 'This removes Morrowkin’s copy. Your original file stays where it is.',
+    title: 'Delete this sound?',
+    body: '“{{name}}” is removed from Morrowkin. Your original file stays where it is.',
     inUse_one: 'This alarm will ring with {{fallback}} instead:',
     inUse_other: 'These {{count}} alarms will ring with {{fallback}} instead:',
-    confirm: 'Delete',
-    keep: 'Keep it',
     done: '“{{name}}” deleted',
   },
 } as const;

@@ -2,7 +2,6 @@ import type { Copy } from '../../copy';
 
 export const sounds: Copy['sounds'] = {
   title: 'Sonido',
-  done: 'Listo',
   bundled: 'Incluidos',
   imported: 'Tus sonidos',
   names: {
@@ -30,7 +29,6 @@ export const sounds: Copy['sounds'] = {
     'Con Morrowkin cerrada, una alarma con un sonido tuyo suena con {{fallback}}. El tuyo empieza cuando abres la app.',
   import: 'Importar',
   importHint: 'MP3, M4A, AAC, WAV, FLAC u Ogg, de hasta {{megabytes}} MB y {{minutes}} minutos',
-  importing: 'Comprobando el archivo…',
   invitation: 'Despierta con una canción o una voz',
   added: 'Se importó «{{name}}»',
   refusals: {
@@ -50,17 +48,16 @@ export const sounds: Copy['sounds'] = {
     title: 'Editar sonido',
     name: 'Nombre',
     rename: 'Renombrar',
+    renamed: 'Sonido renombrado',
     delete: 'Eliminar sonido',
     nameEmpty: 'Ponle un nombre al sonido.',
     nameTooLong: 'Usa {{max}} caracteres como máximo.',
   },
   deletion: {
-    title: '¿Eliminar «{{name}}»?',
-    body: 'Se elimina la copia de Morrowkin. Tu archivo original se queda donde está.',
+    title: '¿Eliminar este sonido?',
+    body: '«{{name}}» se elimina de Morrowkin. Tu archivo original se queda donde está.',
     inUse_one: 'Esta alarma pasará a sonar con {{fallback}}:',
     inUse_other: 'Estas {{count}} alarmas pasarán a sonar con {{fallback}}:',
-    confirm: 'Eliminar',
-    keep: 'Conservar',
     done: 'Se eliminó «{{name}}»',
   },
 };

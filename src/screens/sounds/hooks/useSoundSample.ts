@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { playSample, type Sample } from '../../../application/usecases/playSample';
+import { useIsCovered } from '../../../hooks/useIsCovered';
 import { useRuntime } from '../../../hooks/useRuntime';
 
 const SAMPLE_SECONDS = 4;
@@ -16,9 +17,10 @@ export interface SoundSample extends Status {
   stop(): void;
 }
 
-/** Lets a screen play sounds to the sleeper. Leaving the screen stops them. */
+/** Lets a screen play sounds to the sleeper. Leaving or covering the screen stops them. */
 export function useSoundSample(): SoundSample {
   const runtime = useRuntime();
+  const covered = useIsCovered();
   const latest = useRef<Sample | null>(null);
   const [status, setStatus] = useState<Status>({ playingId: null, failedId: null });
 
@@ -36,7 +38,7 @@ export function useSoundSample(): SoundSample {
     [runtime],
   );
   const stop = useCallback(() => latest.current?.stop(), []);
-  useEffect(() => stop, [stop]);
+  useEffect(() => stop, [stop, covered]);
 
   return { ...status, play, stop };
 }
