@@ -11,7 +11,7 @@ export type SettingName = { [Type in MissionType]: keyof MissionConfigs[Type] }[
 
 export interface RangeSetting extends Bounds {
   initial: number;
-  /** What one press in the settings panel adds. Every whole number in the range is valid. */
+  /** Makes it a slider with these stops. Every whole number in the range stays valid. */
   step?: number;
 }
 

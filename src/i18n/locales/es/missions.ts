@@ -17,6 +17,23 @@ export const missions: Copy['missions'] = {
     shake: 'Agita el teléfono hasta que la alarma se rinda.',
     battle: 'Vence a una criatura salvaje y haz crecer la tuya.',
   },
+  expect: {
+    arithmetic: {
+      easy: 'Sumas y restas con números pequeños, como 14\u00a0−\u00a06.',
+      medium: 'Productos de dos cifras y sumas largas, como 13\u00a0×\u00a024.',
+      hard: 'Multiplica y luego suma, como 47\u00a0×\u00a068\u00a0+\u00a035.',
+    },
+    colorTile: 'La diferencia es más sutil en cada ronda. Si fallas, repites esa ronda.',
+    numberOrder: 'Los números cambian de sitio cada mañana. Si fallas, vuelves al 1.',
+    walking: 'Lleva el teléfono contigo. Si no puede contar pasos, tendrás que agitarlo.',
+    shake:
+      'Solo cuentan las sacudidas firmes. Si el teléfono no las detecta, tendrás que calcular.',
+    battle: {
+      easy: 'Un rival adormilado. Casi cualquier ataque sirve.',
+      normal: 'Un combate parejo. Elige el ataque que vence a su elemento.',
+      hard: 'Un rival terco. Cada ataque cuenta y ganar da más experiencia.',
+    },
+  },
   kinds: { brain: 'Mente', body: 'Cuerpo', playful: 'Juego' },
   difficulties: { easy: 'Fácil', medium: 'Media', normal: 'Normal', hard: 'Difícil' },
   settings: {
@@ -38,19 +55,19 @@ export const missions: Copy['missions'] = {
     steps: '{{count}} pasos',
     shakes: '{{count}} sacudidas',
   },
-  picker: { title: 'Misión', use: 'Usar esta misión', chosen: 'Elegida' },
+  picker: { title: 'Misión', use: 'Usar esta misión', chosen: 'Elegida: {{settings}}' },
   preview: {
     title: 'Probar',
     leave: 'Salir de la prueba',
     doneTitle: 'Así se apaga la alarma',
     doneBody: 'Era solo un ensayo, así que no se ha guardado nada.',
     again: 'Jugar otra vez',
-    done: 'Listo',
   },
   progress: '{{done}} de {{total}}',
   progressLabel: 'Progreso de la misión',
   checking: 'Comprobando el sensor de movimiento…',
   cannotDo: 'Ahora no puedo',
+  cannotDoOffer: 'Si no puedes seguir, usa el botón «{{label}}».',
   notes: {
     noPedometer: 'Este dispositivo no cuenta pasos, así que toca agitarlo.',
     motionDenied: 'Sin permiso de movimiento no se cuentan pasos. Toca agitar.',

@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import type { Blow } from '../../../domain/missions/battle';
+import type { ColorToken } from '../../../theme/theme';
+import type { BattleScene } from './useBattle';
+
+interface SceneWords {
+  headline: string;
+  detail: string;
+  tone: ColorToken;
+}
+
+const EFFECT_TONES = { strong: 'success', plain: 'text', weak: 'error' } as const;
+
+export function describeScene(
+  { battle, attack, reply, winner, isRematch }: BattleScene,
+  t: TFunction,
+): SceneWords {
+  const lead = battle.lead.species.name;
+  const wild = battle.wild.species.name;
+  const advice = t('battle.advice', {
+    element: t(`creatures.elements.${battle.wild.species.element}`),
+  });
+  const valuesOf = ({ move, damage }: Blow): { move: string; damage: number } => ({
+    move: t(`creatures.moves.${move.id}`),
+    damage,
+  });
+
+  if (winner === 'lead')
+    return { headline: t('battle.won'), detail: t('battle.wonDetail', { wild }), tone: 'success' };
+  if (winner === 'wild')
+    return { headline: t('battle.lost', { lead }), detail: t('battle.lostDetail'), tone: 'error' };
+  if (!attack)
+    return {
+      headline: isRematch ? t('battle.rematch') : t('battle.opening', { wild }),
+      detail: advice,
+      tone: 'text',
+    };
+  return {
+    headline: t(`battle.hit.${attack.effect}`, { damage: attack.damage }),
+    detail: reply ? t('battle.reply', { wild, ...valuesOf(reply) }) : '',
+    tone: EFFECT_TONES[attack.effect],
+  };
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import styled from 'styled-components/native';
+import { Icon } from '../../../components/common/Icon';
+import { ProgressBar } from '../../../components/common/ProgressBar';
+import { Text } from '../../../components/common/Text';
+import type { MissionType } from '../../../domain/missions/types';
+import { missionIcon } from '../missionIcon';
+
+export interface MissionProgress {
+  done: number;
+  total: number;
+  /** How many pieces the bar is cut into. None where the mission draws its own. */
+  segments: number;
+}
+
+interface Props {
+  type: MissionType;
+  progress?: MissionProgress;
+}
+
+export function MissionHeader({ type, progress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { done = 0, total = 0, segments = 0 } = progress ?? {};
+  const count = t('missions.progress', { done, total });
+  return (
+    <View>
+      <Line>
+        <Icon name={missionIcon(type)} size={16} />
+        <Name role="heading" aria-level={1} variant="overline" tone="quiet">
+          {t(`missions.names.${type}`)}
+        </Name>
+        {progress && (
+          <View
+            accessible
+            role="progressbar"
+            aria-label={t('missions.progressLabel')}
+            aria-valuemin={0}
+            aria-valuemax={total}
+            aria-valuenow={done}
+            aria-valuetext={count}
+          >
+            <Text variant="label" tone="accent" tabular testID="mission-progress">
+              {count}
+            </Text>
+          </View>
+        )}
+      </Line>
+      {segments > 0 && (
+        <Bar>
+          {Array.from({ length: segments }, (_, index) => (
+            <Segment key={index} height={6} value={(done * segments) / total - index} />
+          ))}
+        </Bar>
+      )}
+    </View>
+  );
+}
+
+const Line = styled.View`
+  flex-flow: row wrap;
+  align-items: center;
+  column-gap: ${({ theme }) => theme.space.sm}px;
+`;
+
+const Name = styled(Text)`
+  flex-grow: 1;
+`;
+
+const Bar = styled.View`
+  flex-direction: row;
+  gap: ${({ theme }) => theme.space.xs}px;
+  margin-top: ${({ theme }) => theme.space.sm}px;
+`;
+
+const Segment = styled(ProgressBar)`
+  flex: 1;
+`;

@@ -1,0 +1,33 @@
+import { useTheme } from 'styled-components/native';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+
+interface MissionLayout {
+  /** A phone on its side, where the controls stand beside the prompt. */
+  sideways: boolean;
+  isCompact: boolean;
+  controlsWidth: number;
+  gap: number;
+  paddingHorizontal: number;
+  paddingVertical: number;
+}
+
+/** On a tablet a mission keeps about this size, in the middle of the screen. */
+const LARGEST = { width: 480, height: 820 };
+
+export function useMissionLayout(): MissionLayout {
+  const { width, height, isTablet, isCompact, gutter } = useLayoutSize();
+  const { space } = useTheme();
+  const sideways = width > height && !isTablet;
+  const gap = isCompact ? space.sm : space.md;
+  const paddingHorizontal = sideways ? gutter : Math.max(gutter, (width - LARGEST.width) / 2);
+  return {
+    sideways,
+    isCompact,
+    controlsWidth: sideways
+      ? Math.min(width / 2, height - space.md)
+      : width - 2 * paddingHorizontal,
+    gap,
+    paddingHorizontal,
+    paddingVertical: Math.max(gap + space.xs, isTablet ? (height - LARGEST.height) / 2 : 0),
+  };
+}
