@@ -8,10 +8,18 @@ interface Props {
   size: number;
 }
 
+const UNSQUEEZED = { flexShrink: 0 };
+
 /** Pictures are decoration: the text beside one says what it shows. */
 export function Picture({ drawing, size }: Props): ReactElement {
   return (
-    <Svg width={size} height={size} viewBox={`0 0 ${CANVAS} ${CANVAS}`} aria-hidden>
+    <Svg
+      width={size}
+      height={size}
+      style={UNSQUEEZED}
+      viewBox={`0 0 ${CANVAS} ${CANVAS}`}
+      aria-hidden
+    >
       {drawing.map((layer, index) => (
         <Path key={index} {...layer} strokeLinecap="round" strokeLinejoin="round" />
       ))}

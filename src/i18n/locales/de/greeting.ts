@@ -7,7 +7,6 @@ export const greeting: Copy['greeting'] = {
   missionTime: 'Mission',
   snoozes: 'Schlummern',
   seeReport: 'Bericht ansehen',
-  earned: 'Deine Ausbeute',
   recheck: {
     title: '„Noch wach?“ um {{time}}',
     detail: 'Antworte innerhalb einer Minute, sonst klingelt es wieder.',
@@ -23,9 +22,8 @@ export const greeting: Copy['greeting'] = {
   rewards: {
     streak: 'Tag {{days}} deiner Serie',
     xp: '{{name}} erhält {{xp}} EP',
-    level: '{{name}} erreicht Level {{level}}',
-    newLevel: 'Neues Level',
-    newForm: 'Neue Gestalt',
+    newLevel: 'Level {{level}} erreicht',
+    newForm: 'Neue Gestalt auf Level {{level}}',
     discovery: 'Neues Wesen',
     joined: '{{name}} schließt sich dir an',
     achievement: 'Erfolg',

@@ -34,9 +34,8 @@ export const progress: Copy['progress'] = {
     strangerHint:
       'In jedem Kampf wartet ein wildes Wesen. Besiege dieses, wenn es auftaucht, und es schließt sich dir an.',
     joinedOn: 'Bei dir seit dem {{date}}',
-    level: 'Level',
-    hitPoints: 'Leben',
-    attack: 'Angriff',
+    hitPoints: 'Basisleben',
+    attack: 'Basisangriff',
     growth: 'Wachstum',
     formReached: 'Gestalt auf Level {{level}}, erreicht',
     formAhead: 'Gestalt auf Level {{level}}, noch nicht erreicht',

@@ -5,7 +5,6 @@ export const greeting = {
   missionTime: 'Mission time',
   snoozes: 'Snoozes',
   seeReport: 'See report',
-  earned: 'You earned',
   recheck: {
     title: '“Still awake?” at {{time}}',
     detail: 'Answer within a minute, or the alarm rings again.',
@@ -21,9 +20,8 @@ export const greeting = {
   rewards: {
     streak: 'Day {{days}} of your streak',
     xp: '{{name}} gained {{xp}} xp',
-    level: '{{name}} reached level {{level}}',
-    newLevel: 'New level',
-    newForm: 'New form',
+    newLevel: 'Reached level {{level}}',
+    newForm: 'A new form at level {{level}}',
     discovery: 'New creature',
     joined: '{{name}} joined you',
     achievement: 'Achievement',

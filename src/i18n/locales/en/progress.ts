@@ -31,9 +31,8 @@ export const progress = {
     strangerHint:
       'Each battle brings a wild creature. Beat this one when it turns up, and it joins you.',
     joinedOn: 'With you since {{date}}',
-    level: 'Level',
-    hitPoints: 'Hit points',
-    attack: 'Attack',
+    hitPoints: 'Base HP',
+    attack: 'Base attack',
     growth: 'Growth',
     formReached: 'Form at level {{level}}, reached',
     formAhead: 'Form at level {{level}}, not reached yet',

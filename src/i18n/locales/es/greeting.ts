@@ -7,7 +7,6 @@ export const greeting: Copy['greeting'] = {
   missionTime: 'Misión',
   snoozes: 'Pospuesta',
   seeReport: 'Ver informe',
-  earned: 'Has ganado',
   recheck: {
     title: '«¿Sigues en pie?»: {{time}}',
     detail: 'Responde en un minuto o la alarma volverá a sonar.',
@@ -23,9 +22,8 @@ export const greeting: Copy['greeting'] = {
   rewards: {
     streak: 'Día {{days}} de tu racha',
     xp: '{{name}} ganó {{xp}} PX',
-    level: '{{name}} subió al nivel {{level}}',
-    newLevel: 'Nuevo nivel',
-    newForm: 'Nueva forma',
+    newLevel: 'Subió al nivel {{level}}',
+    newForm: 'Nueva forma en el nivel {{level}}',
     discovery: 'Nueva criatura',
     joined: '{{name}} se unió a ti',
     achievement: 'Logro',

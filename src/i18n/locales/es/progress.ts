@@ -34,9 +34,8 @@ export const progress: Copy['progress'] = {
     strangerHint:
       'Cada combate trae una criatura salvaje. Vence a esta cuando aparezca y se unirá a ti.',
     joinedOn: 'Contigo desde el {{date}}',
-    level: 'Nivel',
-    hitPoints: 'Vida',
-    attack: 'Ataque',
+    hitPoints: 'Vida base',
+    attack: 'Ataque base',
     growth: 'Crecimiento',
     formReached: 'Forma del nivel {{level}}, alcanzada',
     formAhead: 'Forma del nivel {{level}}, aún sin alcanzar',

@@ -1,0 +1,122 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+import { selectLeadCreature } from '../../application/selectors/progress';
+import { HoppingCreature } from '../../art/HoppingCreature';
+import { Sunrise } from '../../art/Sunrise';
+import { Button } from '../../components/common/Button';
+import { NumberTiles, type NumberTile } from '../../components/common/NumberTiles';
+import { Text } from '../../components/common/Text';
+import type { WakeSession } from '../../domain/wake/types';
+import { announce } from '../../hooks/announce';
+import { useFormat } from '../../hooks/useFormat';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useDispatch } from '../../hooks/useRuntime';
+import { useSelector } from '../../hooks/useSelector';
+import { RecheckNotice } from './components/RecheckNotice';
+import { SkipOffer } from './components/SkipOffer';
+import { hasRewardRows } from './logic/rewardRows';
+import { RewardList } from './RewardList';
+
+interface Props {
+  session: WakeSession;
+}
+
+export function GoodMorningScreen({ session }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useDispatch();
+  const insets = useSafeAreaInsets();
+  const { width, height, gutter, isCompact } = useLayoutSize();
+  const lead = useSelector(selectLeadCreature);
+
+  const { reward, missionStartedAt, missionEndedAt, snoozeCount } = session;
+  const upAt = missionEndedAt ?? session.rangAt;
+  const title = t(session.kind === 'nap' ? 'greeting.napTitle' : 'greeting.title');
+  useEffect(() => announce(title), [title]);
+
+  const tiles: NumberTile[] = [
+    {
+      value: format.stopwatch(upAt - (missionStartedAt ?? upAt)),
+      label: t('greeting.missionTime'),
+    },
+    { value: snoozeCount, label: t('greeting.snoozes') },
+  ];
+  if (reward?.streak)
+    tiles.push({ value: reward.streak, label: t('progress.streak'), icon: 'flame' });
+
+  // The streak has its tile. On a morning with no other news, the sunrise takes the room.
+  const news = reward && { ...reward, streak: null };
+  const hasNews = news !== null && hasRewardRows(news);
+  const sceneHeight = Math.round(Math.min(height * (hasNews ? 0.28 : 0.36), width * 0.72));
+  const headroom = insets.top + (hasNews || isCompact ? 0 : Math.round(height * 0.08));
+  const sides = { paddingLeft: insets.left + gutter, paddingRight: insets.right + gutter };
+
+  return (
+    <Ground>
+      <ScrollView bounces={false} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+        <Sunrise height={sceneHeight} headroom={headroom}>
+          {lead && (
+            <HoppingCreature
+              speciesId={lead.speciesId}
+              level={lead.level}
+              size={sceneHeight * 0.64}
+            />
+          )}
+        </Sunrise>
+        <View style={sides}>
+          <Column>
+            <View>
+              <Text role="heading" variant="display" align="center">
+                {title}
+              </Text>
+              <Text tone="quiet" align="center">
+                {t('greeting.upAt', { time: format.clockAt(upAt) })}
+              </Text>
+            </View>
+            <NumberTiles tiles={tiles} />
+            <RecheckNotice />
+            <SkipOffer />
+            {news && <RewardList reward={news} />}
+          </Column>
+        </View>
+      </ScrollView>
+      <StatusShade style={{ height: insets.top }} />
+      <Footer style={[sides, { paddingBottom: insets.bottom }]}>
+        <Column>
+          <Button
+            size={isCompact ? 'regular' : 'large'}
+            label={t('greeting.seeReport')}
+            onPress={() => dispatch({ type: 'wake/leaveGreeting' })}
+          />
+        </Column>
+      </Footer>
+    </Ground>
+  );
+}
+
+const Ground = styled.View`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.page};
+`;
+
+const StatusShade = styled.View`
+  position: absolute;
+  width: 100%;
+  background-color: ${({ theme }) => theme.colors.frost};
+`;
+
+const Column = styled.View`
+  width: 100%;
+  max-width: ${({ theme }) => theme.size.column}px;
+  align-self: center;
+  gap: ${({ theme }) => theme.space.md}px;
+  padding: 12px 0 ${({ theme }) => theme.space.md}px;
+`;
+
+const Footer = styled.View`
+  border-top-width: 1px;
+  border-top-color: ${({ theme }) => theme.colors.divider};
+`;
