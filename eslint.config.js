@@ -133,6 +133,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Tables of drawings, each typed as a whole, which the rule cannot see through an array.
+    files: ['src/art/{badges,species}/*.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  {
     files: typeScriptIn(APP),
     rules: {
       'no-restricted-imports': ['error', ...HEAVY_ROOTS, ...DEVICE_LIBRARIES],
