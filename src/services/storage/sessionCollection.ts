@@ -105,6 +105,8 @@ export function sessionCollection(shelf: Shelf): Collection<ById<WakeSession>> {
       const found = sessionSlot.open(
         () => (record) => readFiledSession(record, eventsBySession, surroundings),
       );
+      // The events of a damaged session are worth as much as its text.
+      if (sessionSlot.fault() === 'damaged') timelineSlot.distrust();
       filed = locksKey(fault()) ? [] : found;
       stored = indexById(filed.map(({ session }) => session));
       return filed.length > 0 ? stored : undefined;

@@ -23,6 +23,8 @@ export interface Slot {
   fetch(): Promise<void>;
   /** The records that make sense in the fetched text. */
   open<Item>(makeReader: ReaderMaker<Item>): Item[];
+  /** Has the text set aside before the next write, although it made sense. */
+  distrust(): void;
   write(text: string): Promise<void>;
   remove(): Promise<void>;
 }
@@ -75,6 +77,7 @@ export function createSlot(shelf: Shelf, name: string): Slot {
       });
       return items;
     },
+    distrust: () => void (fault ??= 'damaged'),
     async write(text) {
       if (fault || text !== (held ?? NO_RECORDS)) await change(text);
     },

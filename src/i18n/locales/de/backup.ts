@@ -4,6 +4,7 @@ export const backup: Copy['backup'] = {
   heading: 'Deine Daten',
   footnote:
     'Morrowkin speichert alles nur auf diesem Gerät. Sichere es, bevor du auf ein neues umziehst.',
+  understood: 'OK',
   waiting: 'Ein Wecker schlummert. Wiederherstellen und Löschen geht erst nach seiner Mission.',
   unexpected: 'Etwas ist schiefgelaufen. Starte die App neu und versuche es erneut.',
   sessionOpen: 'Ein Wecker wartet noch auf dich. Schließe zuerst seine Mission ab.',

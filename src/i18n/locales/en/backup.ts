@@ -1,6 +1,7 @@
 export const backup = {
   heading: 'Your data',
   footnote: 'Morrowkin keeps everything on this device. Back it up before you move to a new one.',
+  understood: 'OK',
   waiting: 'An alarm is snoozed. Finish its mission before you restore or delete.',
   unexpected: 'Something went wrong. Reopen the app and try again.',
   sessionOpen: 'An alarm is still waiting for you. Finish its mission first.',

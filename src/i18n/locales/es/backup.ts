@@ -3,6 +3,7 @@ import type { Copy } from '../../copy';
 export const backup: Copy['backup'] = {
   heading: 'Tus datos',
   footnote: 'Morrowkin lo guarda todo en este dispositivo. Haz una copia antes de cambiar a otro.',
+  understood: 'Entendido',
   waiting: 'Hay una alarma pospuesta. Termina su misión antes de restaurar o eliminar.',
   unexpected: 'Algo salió mal. Vuelve a abrir la app e inténtalo otra vez.',
   sessionOpen: 'Aún te espera una alarma. Termina primero su misión.',

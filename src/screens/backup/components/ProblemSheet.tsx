@@ -19,7 +19,7 @@ export function ProblemSheet({ problem, onClose }: Props): ReactElement {
   return (
     <Sheet open={problem !== null} onClose={onClose} title={problem?.title ?? ''}>
       <Text>{problem?.message}</Text>
-      <Button variant="secondary" label={t('common.close')} onPress={onClose} />
+      <Button variant="secondary" label={t('backup.understood')} onPress={onClose} />
     </Sheet>
   );
 }

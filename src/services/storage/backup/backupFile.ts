@@ -58,21 +58,28 @@ const base64 = plain<string>(
     /^[A-Za-z0-9+/]*=*$/.test(stored.slice(-2)),
 );
 
-const only = <Item>(item: Codec<Item>, keeps: (item: Item) => boolean): Codec<readonly Item[]> =>
-  tidied(listOf(item), (items) => items.filter(keeps));
+const entities = <Entity extends { id: string }>(
+  list: Codec<readonly Entity[]>,
+  isKnown: (entity: Entity) => boolean = () => true,
+): Codec<readonly Entity[]> =>
+  tidied(list, (all) =>
+    new Set(all.map(({ id }) => id)).size === all.length
+      ? all.filter(isKnown)
+      : expected('each id once'),
+  );
 
 const backupShape = objectOf<Backup>({
   createdAt: isoTime,
   preferences: preferencesShape,
-  alarms: tidied(listOf(alarmShape), (alarms) =>
+  alarms: tidied(entities(listOf(alarmShape)), (alarms) =>
     alarms.length <= MAX_ALARMS ? alarms : expected(`at most ${MAX_ALARMS} alarms`),
   ),
   tally: tallyShape,
-  creatures: only(creatureShape, ({ speciesId }) => isKnownSpecies(speciesId)),
-  achievements: only(achievementShape, ({ id }) => isKnownAchievement(id)),
-  outcomes: listOf(outcomeShape),
-  reports: reportTable,
-  sounds: listOf(objectOf<PackedSound>({ ...soundFields, extension, base64 })),
+  creatures: entities(listOf(creatureShape), ({ speciesId }) => isKnownSpecies(speciesId)),
+  achievements: entities(listOf(achievementShape), ({ id }) => isKnownAchievement(id)),
+  outcomes: entities(listOf(outcomeShape)),
+  reports: entities(reportTable),
+  sounds: entities(listOf(objectOf<PackedSound>({ ...soundFields, extension, base64 }))),
 });
 
 /** Plain ASCII reads the same in whichever 8-bit encoding an editor saves it. */
