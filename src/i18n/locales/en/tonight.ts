@@ -1,1 +1,110 @@
-export const tonight = {} as const;
+export const tonight = {
+  verdicts: {
+    ready: 'You’re all set',
+    caution: 'Almost ready',
+    atRisk: 'Your alarm may not wake you',
+    noAlarm: 'No alarm is set',
+  },
+  advice: {
+    ready: 'All that Morrowkin can see is in order. Sleep well.',
+    caution_one: 'One thing is worth a look before you sleep.',
+    caution_other: '{{count}} things are worth a look before you sleep.',
+    atRisk_one: 'One thing to fix before you sleep.',
+    atRisk_other: '{{count}} things to fix before you sleep.',
+    noAlarm: 'Nothing will wake you in the morning.',
+  },
+  ringsIn: 'in {{span}}',
+  setAlarm: 'Set an alarm',
+  prompt: 'Your next alarm may not wake you. Tap to fix it.',
+  checked: 'Checked and in order',
+  armedThrough: 'Armed through {{date}}, {{time}}',
+  allArmed: 'That is every ring you have set.',
+  armMore: 'Each time you open the app, it arms more.',
+  unseen: {
+    heading: 'Check by ear',
+    play: 'Play a sound test',
+    stop: 'Stop the sound test',
+    failed: 'This alarm’s sound could not be played.',
+    android:
+      'Morrowkin can’t see your volume. This plays at the media volume; a test alarm on a locked phone checks the alarm volume.',
+    ios: 'Morrowkin can’t see the silent switch or your volume. This plays even on silent; a test alarm on a locked phone checks the switch.',
+    web: 'Morrowkin can’t see your volume, or whether the sound is muted.',
+  },
+  concerns: {
+    notificationsOff: {
+      problem: 'Notifications are not allowed',
+      effect: 'Alarms ring only while Morrowkin is open.',
+      fix: 'Allow notifications',
+      cleared: 'Notifications are allowed',
+    },
+    notArmed: {
+      problem: 'The phone refused your next ring',
+      effect: 'It will ring only while Morrowkin is open.',
+      fix: 'Try again',
+    },
+    inexactAlarms: {
+      problem: 'Exact alarms are off',
+      effect: 'Android may ring late to save battery.',
+      fix: 'Allow exact alarms',
+      cleared: 'Exact alarms are allowed',
+    },
+    channelBlocked: {
+      problem: 'This alarm’s notifications are blocked',
+      effect: 'Their category is switched off in system settings.',
+      fix: 'Unblock them',
+      cleared: 'The alarm’s category is on',
+    },
+    channelSilenced: {
+      problem: 'This alarm’s notifications are silent',
+      effect: 'Their category is set to make no sound.',
+      fix: 'Turn their sound on',
+      cleared: 'The alarm’s category has sound',
+    },
+    doNotDisturb: {
+      problem: 'Do Not Disturb is on',
+      effect: 'It may hold this alarm back.',
+      fix: 'Let alarms through',
+      cleared: 'Do Not Disturb is not in the way right now',
+    },
+    soundsOff: {
+      problem: 'Notification sounds are off',
+      effect: 'A closed app would ring without a sound.',
+      fix: 'Turn sounds on',
+      cleared: 'Notification sounds are on',
+    },
+    alertsOff: {
+      problem: 'Notifications are hidden',
+      effect: 'You may hear the alarm and have nothing to tap.',
+      fix: 'Show notifications',
+      cleared: 'Notifications are shown',
+    },
+    unanswered: {
+      problem: 'Some settings could not be read',
+      effect: 'The phone did not say how it will deliver notifications.',
+      fix: 'Check again',
+    },
+    silentAlarm: {
+      problem: 'Your next alarm is silent',
+      effect: 'Its volume is 0 and vibration is off.',
+      fix: 'Edit the alarm',
+      cleared: 'The alarm has sound or vibration',
+    },
+    soundMissing: {
+      problem: 'The alarm’s sound file is missing',
+      effect: 'A built-in sound will ring in its place.',
+      fix: 'Choose another sound',
+      cleared: 'The sound file is in place',
+    },
+    motionDenied: {
+      problem: 'Steps can’t be counted',
+      effect: 'Without motion permission, you’ll shake the phone instead of walking.',
+      fix: 'Allow motion',
+      cleared: 'Steps can be counted',
+    },
+    noStepCounter: {
+      problem: 'This device has no step counter',
+      effect: 'You’ll get another mission instead of walking.',
+      fix: 'Choose another mission',
+    },
+  },
+} as const;

@@ -1,0 +1,62 @@
+import { StatusBar } from 'expo-status-bar';
+import { memo, useEffect, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { Keyboard } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { selectWakeStage } from '../application/selectors/wake';
+import { deferred } from '../components/deferred';
+import { BackListener } from '../components/layout/BackListener';
+import { Coverable } from '../components/layout/Coverable';
+import { LayerHost } from '../components/layout/Layers';
+import { Trouble } from '../components/layout/Trouble';
+import { useSelector } from '../hooks/useSelector';
+import { useWarmUp } from '../hooks/useWarmUp';
+import { WakeFlow } from '../screens/wake/WakeFlow';
+
+interface Props {
+  /** Something is on screen, so the splash can go. */
+  onDrawn: () => void;
+}
+
+const RootNavigator = deferred(async () => (await import('./RootNavigator')).RootNavigator);
+const WARM_UPS = [RootNavigator.preload];
+
+const stayPut = (): void => undefined;
+
+/** The wake flow stands above the navigator: it needs none to load, and outlives one that crashes. */
+export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Props): ReactElement {
+  const { mode } = useTheme();
+  const stage = useSelector(selectWakeStage);
+  const waking = stage !== 'none';
+  const [navigating, setNavigating] = useState(!waking);
+  if (!waking && !navigating) setNavigating(true);
+  useWarmUp(WARM_UPS, !navigating && stage !== 'mission');
+
+  useEffect(() => {
+    if (!waking) return;
+    Keyboard.dismiss();
+    onDrawn();
+  }, [waking, onDrawn]);
+
+  const isDark = mode === 'night' || (waking && stage !== 'greeting');
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {navigating && (
+        <Coverable covered={waking}>
+          <ErrorBoundary FallbackComponent={Trouble} onError={onDrawn}>
+            <RootNavigator onReady={onDrawn} />
+          </ErrorBoundary>
+        </Coverable>
+      )}
+      {waking && (
+        <ErrorBoundary FallbackComponent={Trouble} resetKeys={[stage]}>
+          <BackListener onBack={stayPut} />
+          <LayerHost>
+            <WakeFlow />
+          </LayerHost>
+        </ErrorBoundary>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import appConfig from '../../../app.json';
+import { PromptRow } from '../../components/common/PromptRow';
+import { Text } from '../../components/common/Text';
+import { TabPage } from '../../components/layout/TabPage';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
+import { DataGroup } from '../backup/DataGroup';
+import { AppearanceGroup } from './components/AppearanceGroup';
+import { PermissionsGroup } from './components/PermissionsGroup';
+import { SnoozeDefaultsGroup } from './components/SnoozeDefaultsGroup';
+import { TestAlarmGroup } from './components/TestAlarmGroup';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { isSplit } = useLayoutSize();
+
+  return (
+    <TabPage tab="Settings" wide={isSplit}>
+      <PromptRow
+        icon="shield-half-outline"
+        title={t('settings.backupAlarm.title')}
+        detail={t('settings.backupAlarm.detail')}
+        onPress={() => navigation.navigate('Silencers')}
+      />
+      <Columns $split={isSplit}>
+        <Column $split={isSplit}>
+          <TestAlarmGroup />
+          <PermissionsGroup />
+          <SnoozeDefaultsGroup />
+        </Column>
+        <Column $split={isSplit}>
+          <AppearanceGroup />
+          <DataGroup />
+        </Column>
+      </Columns>
+      <Colophon>
+        <Text variant="label" align="center">
+          {t('settings.version', { version: appConfig.expo.version })}
+        </Text>
+        <Text variant="caption" weight="regular" tone="quiet" align="center">
+          {t('settings.privacy')}
+        </Text>
+      </Colophon>
+    </TabPage>
+  );
+}
+
+const Columns = styled.View<{ $split: boolean }>`
+  flex-direction: ${({ $split }) => ($split ? 'row' : 'column')};
+  gap: ${({ theme, $split }) => ($split ? theme.space.lg : theme.space.md)}px;
+`;
+
+const Column = styled.View<{ $split: boolean }>`
+  ${({ $split }) => ($split ? 'flex: 1;' : '')}
+  gap: ${({ theme }) => theme.space.md}px;
+`;
+
+const Colophon = styled.View`
+  gap: 2px;
+  margin-top: ${({ theme }) => theme.space.md}px;
+`;

@@ -1,0 +1,20 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+
+const FONT_FILES = {
+  Inter_400Regular,
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...Ionicons.font,
+};
+
+export function useBundledFonts(): 'loading' | 'loaded' | 'failed' {
+  const [loaded, error] = useFonts(FONT_FILES);
+  if (error) return 'failed';
+  return loaded ? 'loaded' : 'loading';
+}
