@@ -141,11 +141,12 @@ export const buzzer = blown({ harmonics: [1, 0.2], attack: 0.004, release: 0.008
 /** The note tunes the drum's head. */
 export const snare: Instrument = (hertz) => {
   const rattle = noise(7);
-  const recent = [0, 0, 0, 0];
+  const MID_BAND = [0.2, 0.6, 0.4, -0.4, -0.6, -0.2];
+  const recent = MID_BAND.map(() => 0);
   return signalOf(0.3, (time) => {
     recent.pop();
     recent.unshift(rattle());
-    const wires = (recent[0] + recent[1] - recent[2] - recent[3]) / 2;
+    const wires = MID_BAND.reduce((sum, weight, age) => sum + weight * recent[age], 0);
     const head = 0.5 * Math.sin(TAU * hertz * time) * Math.exp(-time / 0.02);
     return ease(time / 0.001) * (wires * Math.exp(-time / 0.045) + head);
   });

@@ -1,6 +1,7 @@
 import type { AudioStatus } from 'expo-audio';
 import { Platform } from 'react-native';
 import type { Playback, PlayOptions, SoundSource } from '../types/Speaker';
+import { enterAlarmMode } from './audioMode';
 import { openPlayer } from './audioPlayer';
 
 const CHECK_EVERY_MS = 500;
@@ -15,6 +16,7 @@ export function startPlayback(source: SoundSource, options: PlayOptions): Playba
   let position = 0;
   let stillForMs = 0;
 
+  enterAlarmMode();
   player.loop = options.loop;
   player.volume = options.volume;
   player.play();
@@ -33,9 +35,15 @@ export function startPlayback(source: SoundSource, options: PlayOptions): Playba
     else if (didJustFinish && !options.loop) finish(options.onEnd);
   }
 
+  /** Android reports every failure, so there a ready player that will not start is only held up. */
+  function awaitsFocus(): boolean {
+    return Platform.OS === 'android' && player.isLoaded && !player.playing;
+  }
+
   function check(): void {
+    enterAlarmMode();
     const { currentTime } = player;
-    stillForMs = currentTime === position ? stillForMs + CHECK_EVERY_MS : 0;
+    stillForMs = currentTime !== position || awaitsFocus() ? 0 : stillForMs + CHECK_EVERY_MS;
     position = currentTime;
     if (stillForMs >= STUCK_AFTER_MS) finish(options.onFailure);
     else if (options.loop) resume();
