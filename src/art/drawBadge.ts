@@ -1,7 +1,7 @@
 import type { AchievementId } from '../domain/achievements/catalog';
 import { CANVAS } from './pen/paths';
 import { put, recolored, type Drawing } from './pen/strokes';
-import { BADGES } from './badges/emblems';
+import { badgeOf } from './badges/emblems';
 import { frame } from './badges/frames';
 
 /** Darkest first. */
@@ -12,7 +12,7 @@ const unpainted = (color: string): string =>
   UNPAINTED[Math.floor((parseInt(color.slice(3, 5), 16) / 256) * UNPAINTED.length)] ?? color;
 
 export function drawBadge(id: AchievementId, unlocked: boolean): Drawing {
-  const [family, metal, emblem] = BADGES[id];
+  const [family, metal, emblem] = badgeOf(id);
   const badge = put([frame(family, metal), emblem()], [CANVAS / 2, CANVAS / 2]);
   return unlocked ? badge : recolored(badge, unpainted);
 }

@@ -34,7 +34,7 @@ const PEARL = CREAM;
 const HEART = 'M0 10C-16 0-10-14 0-6C10-14 16 0 0 10Z';
 const FOOTPRINT = `M-7 4C-12-22 12-22 7 4Z${box(-6, 8, 12, 11, 5)}`;
 
-export const BADGES: Record<AchievementId, Badge> = {
+const BADGES: Record<AchievementId, Badge> = {
   firstWake: [
     'mornings',
     BRONZE,
@@ -297,3 +297,5 @@ export const BADGES: Record<AchievementId, Badge> = {
     ],
   ],
 };
+
+export const badgeOf = (id: AchievementId): Badge => BADGES[id];

@@ -33,41 +33,43 @@ const owl = (pose: Pose): Sketch => [
   solid(pair(oval(6, 30, 2.2, 3) + oval(10, 29.4, 2.2, 3), 0), GOLD.lit),
 ];
 
-/** A pine cone of an owl, with fir boughs for wings. */
-export const pinewink: Stages = [
-  (pose) => [
-    groundShadow(19),
-    put(stalk(), [60, 58, 1.2]),
-    solid(
-      pair(
-        placed(
-          LEAF,
-          [52, 99, 0.6, -124],
-          [46, 94, 0.62, -114],
-          [43, 87, 0.66, -104],
-          [42, 79, 0.58, -92],
-          [43, 71, 0.48, -72],
-        ),
+const young = (pose: Pose): Sketch => [
+  groundShadow(19),
+  put(stalk(), [60, 58, 1.2]),
+  solid(
+    pair(
+      placed(
+        LEAF,
+        [52, 99, 0.6, -124],
+        [46, 94, 0.62, -114],
+        [43, 87, 0.66, -104],
+        [42, 79, 0.58, -92],
+        [43, 71, 0.48, -72],
       ),
-      CARAMEL.shade,
     ),
-    put(owl(pose), [60, 83, 0.82]),
-  ],
-  (pose) => [
-    groundShadow(26),
-    shaded(pair(placed(TUFT, [44, 49, 0.9, -18]) + placed(FOLDED_WING, [33, 79, 1.05, 12])), PINE),
-    put(owl(pose), [60, 76, 1.04]),
-  ],
-  (pose) => [
-    groundShadow(36),
-    solid(pair(SPREAD_WING + placed(TUFT, [43, 32, 1.35, -18])), PINE.lit),
-    line(pair('M10 49L20 54M14 63L23 63M22 73L28 69'), PINE.shade),
-    solid(pair('M38 52C30 50 24 46 18 40Q15 50 22 53Q20 61 28 62Q28 70 38 70Z'), GREEN.lit),
-    put(stalk(), [82, 99, 0.9, 20]),
-    shaded(box(28, 98, 66, 11, 5), BARK),
-    solid(oval(30, 103.5, 4.5, 6.4), CARAMEL.lit),
-    line('M42 105L54 105M72 104L86 104', BARK.shade),
-    put(owl(pose), [60, 62, 1.14]),
-    solid('M52 30L49 17L55 22L60 13L65 22L71 17L68 30Q60 33 52 30Z', GOLD.lit),
-  ],
+    CARAMEL.shade,
+  ),
+  put(owl(pose), [60, 83, 0.82]),
 ];
+
+const growing = (pose: Pose): Sketch => [
+  groundShadow(26),
+  shaded(pair(placed(TUFT, [44, 49, 0.9, -18]) + placed(FOLDED_WING, [33, 79, 1.05, 12])), PINE),
+  put(owl(pose), [60, 76, 1.04]),
+];
+
+const grown = (pose: Pose): Sketch => [
+  groundShadow(36),
+  solid(pair(SPREAD_WING + placed(TUFT, [43, 32, 1.35, -18])), PINE.lit),
+  line(pair('M10 49L20 54M14 63L23 63M22 73L28 69'), PINE.shade),
+  solid(pair('M38 52C30 50 24 46 18 40Q15 50 22 53Q20 61 28 62Q28 70 38 70Z'), GREEN.lit),
+  put(stalk(), [82, 99, 0.9, 20]),
+  shaded(box(28, 98, 66, 11, 5), BARK),
+  solid(oval(30, 103.5, 4.5, 6.4), CARAMEL.lit),
+  line('M42 105L54 105M72 104L86 104', BARK.shade),
+  put(owl(pose), [60, 62, 1.14]),
+  solid('M52 30L49 17L55 22L60 13L65 22L71 17L68 30Q60 33 52 30Z', GOLD.lit),
+];
+
+/** A pine cone of an owl, with fir boughs for wings. */
+export const pinewink: Stages = [young, growing, grown];

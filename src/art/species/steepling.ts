@@ -37,54 +37,56 @@ const feet = (...spots: readonly Spot[]): Sketch =>
     ...spots,
   );
 
-/** An elephant that starts as a teacup and grows into the whole pot. */
-export const steepling: Stages = [
-  (pose) => [
-    groundShadow(27),
-    cord('M50 57C45 52 54 49 50 43M62 56C57 50 67 46 62 39', FOAM.lit, 1.8),
-    feet([49, 110, 0.9], [68, 110, 0.9]),
-    reshaped(put(ear(), [37, 82, 0.85]), (path) => pair(path, 58)),
-    shaded('M34 69L82 69C84 92 76 104 58 104C40 104 32 92 34 69Z', SKY),
-    solid(oval(58, 69, 25, 6), FOAM.lit),
-    patch(oval(58, 69.6, 20, 3.2), BARK.lit),
-    put(face(pose, { gap: 11, mouth: 'none' }), [59, 85]),
-    solid('M55 88C53 104 68 108 84 104Q91 102 90 97Q88 93 83 96C72 100 63 100 63 88', SKY.lit),
-  ],
-  (pose) => [
-    groundShadow(32, 56),
-    cord('M30 68C10 60 8 92 30 92', BLUE.lit, 4.4),
-    feet([42, 110, 1.1], [68, 110, 1.1]),
-    put(lid(), [55, 53]),
-    solid('M80 72C92 76 90 60 95 52Q102 50 107 56C100 64 106 92 78 94Z', SKY.lit),
-    shaded(oval(55, 79, 30, 25), SKY),
-    patch('M78 73L88 73L92 84L79 90Z', SKY.lit),
-    line('M93 68L97 69M91 75L95 78', SKY.shade),
-    put(drop(), [105, 37, 0.5, 20], [97, 45, 0.4, -10]),
-    put(ear(), [43, 78]),
-    put(face(pose, { gap: 9, mouth: 'laugh' }), [66, 76]),
-  ],
-  (pose) => [
-    groundShadow(40),
-    feet([39, 110, 1.6], [81, 110, 1.6]),
-    reshaped(put(ear(), [33, 57, 1.55, 8]), pair),
-    put(lid(), [60, 22, 0.72]),
-    shaded('M38 36C38 20 82 20 82 36Z', BLUE),
-    shaded(
-      'M40 36L80 36C88 46 94 60 94 74C94 92 80 99 60 99C40 99 26 92 26 74C26 60 32 46 40 36Z',
-      SKY,
-    ),
-    solid('M42 37L78 37Q74 48 60 53Q46 48 42 37Z', FOAM.lit),
-    patch(placed(DROP, [60, 49, 0.45]), BLUE.lit),
-    solid(box(35, 33, 50, 6, 3), GOLD.lit),
-    gleam('M32 68Q33 58 38 50'),
-    put(face(pose, { gap: 14, mouth: 'none' }), [60, 63, 1.08]),
-    solid(pair('M50 75C48 81 42 83 35 79C37 90 53 90 56 78Z'), CREAM.lit),
-    solid(
-      'M53 70C51 88 54 104 67 105C74 105 79 102 81 97L73 92C72 95 69 96 67 94C64 90 66 80 67 70',
-      SKY.lit,
-    ),
-    line('M57 77Q60 79 63 77M58 84Q62 85 65 83', BLUE.lit, 1.5),
-    solid(placed(box(-6.5, -2, 13, 4.6, 2.3), [77, 94, 1, 32]), GOLD.lit),
-    gleam('M32 24C27 19 36 16 32 10M88 24C83 19 92 16 88 10'),
-  ],
+const young = (pose: Pose): Sketch => [
+  groundShadow(27),
+  cord('M50 57C45 52 54 49 50 43M62 56C57 50 67 46 62 39', FOAM.lit, 1.8),
+  feet([49, 110, 0.9], [68, 110, 0.9]),
+  reshaped(put(ear(), [37, 82, 0.85]), (path) => pair(path, 58)),
+  shaded('M34 69L82 69C84 92 76 104 58 104C40 104 32 92 34 69Z', SKY),
+  solid(oval(58, 69, 25, 6), FOAM.lit),
+  patch(oval(58, 69.6, 20, 3.2), BARK.lit),
+  put(face(pose, { gap: 11, mouth: 'none' }), [59, 85]),
+  solid('M55 88C53 104 68 108 84 104Q91 102 90 97Q88 93 83 96C72 100 63 100 63 88', SKY.lit),
 ];
+
+const growing = (pose: Pose): Sketch => [
+  groundShadow(32, 56),
+  cord('M30 68C10 60 8 92 30 92', BLUE.lit, 4.4),
+  feet([42, 110, 1.1], [68, 110, 1.1]),
+  put(lid(), [55, 53]),
+  solid('M80 72C92 76 90 60 95 52Q102 50 107 56C100 64 106 92 78 94Z', SKY.lit),
+  shaded(oval(55, 79, 30, 25), SKY),
+  patch('M78 73L88 73L92 84L79 90Z', SKY.lit),
+  line('M93 68L97 69M91 75L95 78', SKY.shade),
+  put(drop(), [105, 37, 0.5, 20], [97, 45, 0.4, -10]),
+  put(ear(), [43, 78]),
+  put(face(pose, { gap: 9, mouth: 'laugh' }), [66, 76]),
+];
+
+const grown = (pose: Pose): Sketch => [
+  groundShadow(40),
+  feet([39, 110, 1.6], [81, 110, 1.6]),
+  reshaped(put(ear(), [33, 57, 1.55, 8]), pair),
+  put(lid(), [60, 22, 0.72]),
+  shaded('M38 36C38 20 82 20 82 36Z', BLUE),
+  shaded(
+    'M40 36L80 36C88 46 94 60 94 74C94 92 80 99 60 99C40 99 26 92 26 74C26 60 32 46 40 36Z',
+    SKY,
+  ),
+  solid('M42 37L78 37Q74 48 60 53Q46 48 42 37Z', FOAM.lit),
+  patch(placed(DROP, [60, 49, 0.45]), BLUE.lit),
+  solid(box(35, 33, 50, 6, 3), GOLD.lit),
+  gleam('M32 68Q33 58 38 50'),
+  put(face(pose, { gap: 14, mouth: 'none' }), [60, 63, 1.08]),
+  solid(pair('M50 75C48 81 42 83 35 79C37 90 53 90 56 78Z'), CREAM.lit),
+  solid(
+    'M53 70C51 88 54 104 67 105C74 105 79 102 81 97L73 92C72 95 69 96 67 94C64 90 66 80 67 70',
+    SKY.lit,
+  ),
+  line('M57 77Q60 79 63 77M58 84Q62 85 65 83', BLUE.lit, 1.5),
+  solid(placed(box(-6.5, -2, 13, 4.6, 2.3), [77, 94, 1, 32]), GOLD.lit),
+  gleam('M32 24C27 19 36 16 32 10M88 24C83 19 92 16 88 10'),
+];
+
+/** An elephant that starts as a teacup and grows into the whole pot. */
+export const steepling: Stages = [young, growing, grown];

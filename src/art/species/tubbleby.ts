@@ -40,31 +40,33 @@ const duck = (): Sketch => [
 const bubbles = (...spots: readonly Spot[]): Sketch =>
   put([solid(oval(0, 0, 5), FOAM.shade), patch(oval(-1.4, -1.4, 1.8), WHITE)], ...spots);
 
-/** A whale that collects a rubber duck, and then the bathtub to go with it. */
-export const tubbleby: Stages = [
-  (pose) => [
-    groundShadow(26, 62),
-    put(whale(pose, 'smile', 1.12), [64, 91, 0.8]),
-    bubbles([70, 61, 0.9], [79, 51, 0.6]),
-  ],
-  (pose) => [
-    groundShadow(36, 62),
-    put(spout(), [74, 57, 1.05]),
-    put(duck(), [74, 36, 0.9]),
-    put(whale(pose, 'laugh', 0.95), [66, 84, 1.12]),
-  ],
-  (pose) => [
-    groundShadow(44),
-    put(spout(), [76, 34, 0.8]),
-    put(duck(), [76, 19, 0.9]),
-    put(whale(pose, 'yawn', 0.88), [64, 62, 1.2, 1]),
-    solid(pair('M30 100L40 103Q37 110 26 110Q24 107 28 106Z'), GOLD.lit),
-    shaded('M12 82L108 82C107 98 96 104 82 104L38 104C24 104 13 98 12 82Z', CREAM),
-    solid(box(7, 78, 106, 7, 3.5), WHITE),
-    shaded(
-      dots([14, 75, 6], [33, 77, 6], [23, 73, 8], [26, 84, 5.5], [107, 74, 6], [99, 79, 5]),
-      FOAM,
-    ),
-    bubbles([111, 54, 0.9], [106, 36, 0.65], [47, 22, 0.75]),
-  ],
+const young = (pose: Pose): Sketch => [
+  groundShadow(26, 62),
+  put(whale(pose, 'smile', 1.12), [64, 91, 0.8]),
+  bubbles([70, 61, 0.9], [79, 51, 0.6]),
 ];
+
+const growing = (pose: Pose): Sketch => [
+  groundShadow(36, 62),
+  put(spout(), [74, 57, 1.05]),
+  put(duck(), [74, 36, 0.9]),
+  put(whale(pose, 'laugh', 0.95), [66, 84, 1.12]),
+];
+
+const grown = (pose: Pose): Sketch => [
+  groundShadow(44),
+  put(spout(), [76, 34, 0.8]),
+  put(duck(), [76, 19, 0.9]),
+  put(whale(pose, 'yawn', 0.88), [64, 62, 1.2, 1]),
+  solid(pair('M30 100L40 103Q37 110 26 110Q24 107 28 106Z'), GOLD.lit),
+  shaded('M12 82L108 82C107 98 96 104 82 104L38 104C24 104 13 98 12 82Z', CREAM),
+  solid(box(7, 78, 106, 7, 3.5), WHITE),
+  shaded(
+    dots([14, 75, 6], [33, 77, 6], [23, 73, 8], [26, 84, 5.5], [107, 74, 6], [99, 79, 5]),
+    FOAM,
+  ),
+  bubbles([111, 54, 0.9], [106, 36, 0.65], [47, 22, 0.75]),
+];
+
+/** A whale that collects a rubber duck, and then the bathtub to go with it. */
+export const tubbleby: Stages = [young, growing, grown];

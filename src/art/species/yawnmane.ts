@@ -24,33 +24,35 @@ const seatedBody = (): Sketch => [
   line(`M0-11L0 0${pair('M5-2.6L5 0M9-2.6L9 0', 0)}`, INK, 1.4),
 ];
 
-/** A lion cub whose mane comes up like the sun. */
-export const yawnmane: Stages = [
-  (pose) => [
-    groundShadow(25),
-    cord('M46 104C34 106 28 100 29 92', GOLD.lit, 3),
-    put(flame(), [29, 94, 0.62]),
-    put(seatedBody(), [60, 109, 0.75]),
-    put(flame(RED.lit, ORANGE.lit), [62, 56, 0.62, 6]),
-    put(head(pose, 'wide'), [60, 72, 1, 5]),
-  ],
-  (pose) => [
-    groundShadow(30),
-    cord('M42 103C26 106 18 98 20 86', GOLD.lit, 3.4),
-    put(flame(), [20, 88, 0.85]),
-    put(seatedBody(), [60, 109]),
-    shaded(wheel(oval(0, -24, 8.5), 11, [60, 55]), ORANGE),
-    put(head(pose, 'drowsy'), [60, 56]),
-  ],
-  (pose) => [
-    groundShadow(38),
-    cord('M36 103C18 108 10 98 13 86', GOLD.lit, 4),
-    put(flame(RED.lit, GOLD.lit), [13, 89, 1.1, -6]),
-    put(seatedBody(), [62, 109, 1.3]),
-    shaded(wheel(RAY, 11, [62, 46, 1.12]), RED),
-    patch(wheel(RAY, 11, [62, 46, 0.9]), ORANGE.lit),
-    patch(oval(62, 45, 26), ORANGE.lit),
-    put(head(pose, 'keen'), [62, 46, 0.98]),
-    sparkles([108, 80, 1], [15, 22, 0.9]),
-  ],
+const young = (pose: Pose): Sketch => [
+  groundShadow(25),
+  cord('M46 104C34 106 28 100 29 92', GOLD.lit, 3),
+  put(flame(), [29, 94, 0.62]),
+  put(seatedBody(), [60, 109, 0.75]),
+  put(flame(RED.lit, ORANGE.lit), [62, 56, 0.62, 6]),
+  put(head(pose, 'wide'), [60, 72, 1, 5]),
 ];
+
+const growing = (pose: Pose): Sketch => [
+  groundShadow(30),
+  cord('M42 103C26 106 18 98 20 86', GOLD.lit, 3.4),
+  put(flame(), [20, 88, 0.85]),
+  put(seatedBody(), [60, 109]),
+  shaded(wheel(oval(0, -24, 8.5), 11, [60, 55]), ORANGE),
+  put(head(pose, 'drowsy'), [60, 56]),
+];
+
+const grown = (pose: Pose): Sketch => [
+  groundShadow(38),
+  cord('M36 103C18 108 10 98 13 86', GOLD.lit, 4),
+  put(flame(RED.lit, GOLD.lit), [13, 89, 1.1, -6]),
+  put(seatedBody(), [62, 109, 1.3]),
+  shaded(wheel(RAY, 11, [62, 46, 1.12]), RED),
+  patch(wheel(RAY, 11, [62, 46, 0.9]), ORANGE.lit),
+  patch(oval(62, 45, 26), ORANGE.lit),
+  put(head(pose, 'keen'), [62, 46, 0.98]),
+  sparkles([108, 80, 1], [15, 22, 0.9]),
+];
+
+/** A lion cub whose mane comes up like the sun. */
+export const yawnmane: Stages = [young, growing, grown];

@@ -5,6 +5,7 @@ import { styled } from 'styled-components/native';
 import { TappableCard } from '../../../components/common/Card';
 import { clamp } from '../../../domain/bounds';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { Section } from './Section';
 
 interface Props {
   heading: string;
