@@ -1,0 +1,69 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { Button } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
+import { snoozesLeft } from '../../domain/wake/rules';
+import type { WakeSession } from '../../domain/wake/types';
+import { announce } from '../../hooks/announce';
+import { useFormat } from '../../hooks/useFormat';
+import { useDispatch } from '../../hooks/useRuntime';
+import { ringTitle } from '../../i18n/ringTitle';
+import { describeMission } from '../missions/describeMission';
+import { missionIcon } from '../missions/missionIcon';
+import { ClockFace } from './components/ClockFace';
+import { DawnLayout } from './components/DawnLayout';
+import { SnoozeButton } from './components/SnoozeButton';
+
+interface Props {
+  session: WakeSession;
+  others: readonly WakeSession[];
+}
+
+export function RingingScreen({ session, others }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dispatch = useDispatch();
+  const { mission } = session.settings;
+  const title = ringTitle(session, t);
+
+  useEffect(() => announce(t('wake.announceRing', { title })), [t, title]);
+
+  return (
+    <DawnLayout
+      actions={
+        <>
+          {snoozesLeft(session) > 0 && <SnoozeButton session={session} />}
+          <Button
+            size="large"
+            icon={missionIcon(mission.type)}
+            label={t('wake.startMission')}
+            onPress={() => dispatch({ type: 'wake/startMission', sessionId: session.id })}
+          />
+          <Text variant="caption" tone="quiet" align="center">
+            {`${t(`missions.names.${mission.type}`)} · ${describeMission(mission, t)}`}
+          </Text>
+        </>
+      }
+    >
+      <ClockFace />
+      <Title role="heading" variant="title" align="center">
+        {title}
+      </Title>
+      {session.kind === 'recheck' && (
+        <Text tone="quiet" align="center">
+          {t('wake.recheck')}
+        </Text>
+      )}
+      {others.length > 0 && (
+        <Text tone="quiet" align="center">
+          {t('wake.alsoRinging', { labels: format.list(others.map((each) => ringTitle(each, t))) })}
+        </Text>
+      )}
+    </DawnLayout>
+  );
+}
+
+const Title = styled(Text)`
+  align-self: stretch;
+`;
