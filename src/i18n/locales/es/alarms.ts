@@ -1,0 +1,86 @@
+import type { Copy } from '../../copy';
+
+export const alarms: Copy['alarms'] = {
+  heading: 'Tus alarmas',
+  dayAndTime: '{{day}}, {{time}}',
+  ringsIn: 'Suena en {{span}}',
+  alreadyUp: 'Ya me levanté',
+  backupAdvice: 'Ten una alarma de respaldo para los días importantes',
+  laterRingsOnly: 'Solo cambia las próximas veces. La alarma pospuesta aún necesita su misión.',
+  next: {
+    heading: 'Próxima alarma',
+    when: '{{day}} · en {{span}}',
+    none: 'Todo en calma',
+    noneDetail: 'Activa una alarma para que te despierte.',
+  },
+  empty: {
+    title: 'Aún no hay alarmas',
+    message: 'Elige una hora y una misión. La alarma se apaga cuando la completas.',
+    create: 'Crear',
+  },
+  permission: {
+    title: 'Notificaciones desactivadas',
+    message: 'Las alarmas no pueden sonar con Morrowkin cerrada o la pantalla bloqueada.',
+    allow: 'Permitir notificaciones',
+  },
+  days: {
+    once: 'Una vez',
+    everyDay: 'Cada día',
+    weekends: 'Fin de semana',
+  },
+  row: {
+    editHint: 'Edita la alarma',
+    toggle: 'Alarma {{name}}',
+    more: 'Más para {{name}}',
+    moreAction: 'Más acciones',
+    notArmed: 'Sin programar',
+    skips: 'Se salta: {{dates}}',
+    pausedUntil: 'En pausa hasta el {{date}}',
+  },
+  actions: {
+    all: 'Todas las alarmas',
+    openAll: 'Saltar o pausar todas',
+    alreadyUpDetail: 'Haz la misión ahora y esta vez no sonará',
+    skip: 'Saltar la próxima',
+    skipAllDetail: 'La próxima vez de cada alarma activada',
+    pause: 'Pausar hasta una fecha',
+    pauseDetail: 'Para vacaciones o unos días libres',
+    pausePrompt: 'Elige el primer día en que debe volver a sonar.',
+    resume: 'Reanudar',
+    resumeDetail: 'Anula los saltos y las pausas',
+    duplicate: 'Duplicar',
+  },
+  done: {
+    deleted: 'Alarma eliminada',
+    skipped: 'La próxima vez no sonará',
+    skippedAll: 'Todas se saltan la próxima vez',
+    paused: 'En pausa',
+    resumed: 'Vuelve a sonar como siempre',
+    saved: 'Alarma guardada',
+  },
+  refused: {
+    limit: 'Tienes {{limit}} alarmas, que es el límite. Elimina una para hacer sitio.',
+    outdated: 'Esa alarma cambió o ya pasó, así que no se hizo nada.',
+    settings:
+      'Los ajustes no se abrieron. Permite las notificaciones de Morrowkin en los ajustes del sistema.',
+  },
+  snooze: {
+    title: 'Pospuesta',
+    detail: '{{name}} vuelve a sonar: {{time}}',
+    keepOpen: 'Deja Morrowkin abierta. Sin notificaciones, solo puede sonar en pantalla.',
+  },
+  pending: {
+    ringsAt: 'Suena: {{time}}',
+    cancelNap: 'Cancelar siesta',
+    cancelTest: 'Cancelar alarma de prueba',
+    notArmed: 'Sin programar. Deja Morrowkin abierta para que pueda sonar.',
+    asksAt: 'Hora de la pregunta: {{time}}',
+  },
+  nap: {
+    title: 'Échate una siesta',
+    message: 'Suena una vez y no cuenta para tu racha.',
+    unit: 'min',
+    option: '{{minutes}} minutos, fin: {{time}}',
+    until: 'fin: {{time}}',
+  },
+};

@@ -1,0 +1,124 @@
+import { useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
+import { Animated, Platform, type ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { useWheel } from '../hooks/useWheel';
+import { createWheelTrack } from '../logic/wheelTrack';
+import { ROW_HEIGHT, WHEEL_HEIGHT, WHEEL_MARGIN, WheelRow } from './WheelRow';
+
+interface Props {
+  label: string;
+  /** The values run from 0 to one below this. */
+  valueCount: number;
+  value: number;
+  onChange: (value: number) => void;
+  textOf: (value: number) => string;
+  /** Digits go round and round; words have a first and a last. */
+  kind: 'digits' | 'words';
+  /** The value in the middle was tapped, or a digit was typed at it. */
+  onType?: () => void;
+}
+
+/** More than are in view, so that a fling does not outrun them. */
+const ROWS_EACH_SIDE = 7;
+
+const STEPS: Record<string, number> = {
+  increment: 1,
+  decrement: -1,
+  ArrowUp: 1,
+  ArrowDown: -1,
+  PageUp: 5,
+  PageDown: -5,
+};
+
+export function Wheel({
+  label,
+  valueCount,
+  value,
+  onChange,
+  textOf,
+  kind,
+  onType,
+}: Props): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const track = useMemo(() => createWheelTrack(valueCount, kind === 'digits'), [valueCount, kind]);
+  const { row, offset, scrollProps, turnTo } = useWheel({
+    scrollRef,
+    track,
+    rowHeight: ROW_HEIGHT,
+    value,
+    onChange,
+  });
+  const first = track.rowAt(row - ROWS_EACH_SIDE);
+  const rows = Array.from(
+    { length: track.rowAt(row + ROWS_EACH_SIDE) - first + 1 },
+    (_, index) => first + index,
+  );
+
+  return (
+    <Frame
+      accessible
+      accessibilityRole="adjustable"
+      role={Platform.OS === 'web' ? 'spinbutton' : undefined}
+      tabIndex={0}
+      aria-label={label}
+      aria-valuetext={textOf(value)}
+      // A phone's screen reader would read a range out as a percentage.
+      {...(Platform.OS === 'web' && {
+        'aria-valuemin': 0,
+        'aria-valuemax': valueCount - 1,
+        'aria-valuenow': value,
+      })}
+      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      onAccessibilityAction={({ nativeEvent }) =>
+        turnTo(row + (STEPS[nativeEvent.actionName] ?? 0))
+      }
+      onKeyDown={(event) => {
+        const { key } = event.nativeEvent;
+        const step = STEPS[key];
+        if (/^\d$/.test(key)) onType?.();
+        if (step === undefined) return;
+        event.preventDefault();
+        turnTo(row + step);
+      }}
+    >
+      <Animated.ScrollView
+        ref={scrollRef}
+        {...scrollProps}
+        testID="wheel-strip"
+        importantForAccessibility="no-hide-descendants"
+        nestedScrollEnabled
+        scrollsToTop={false}
+        decelerationRate={Platform.OS === 'ios' ? 0.995 : 'normal'}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={16}
+        contentContainerStyle={{ height: track.rowCount * ROW_HEIGHT + 2 * WHEEL_MARGIN }}
+      >
+        {rows.map((each) => (
+          <Slot
+            key={each}
+            style={{ top: WHEEL_MARGIN + each * ROW_HEIGHT }}
+            tabIndex={-1}
+            accessible={false}
+            onPress={() => (each === row ? onType?.() : turnTo(each))}
+          >
+            <WheelRow row={each} offset={offset} text={textOf(track.valueAt(each))} kind={kind} />
+          </Slot>
+        ))}
+      </Animated.ScrollView>
+    </Frame>
+  );
+}
+
+const Frame = styled.View`
+  flex: 0 1 84px;
+  height: ${WHEEL_HEIGHT}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  ${Platform.OS === 'web' ? 'user-select: none;' : ''}
+`;
+
+const Slot = styled.Pressable`
+  position: absolute;
+  left: 0;
+  right: 0;
+`;

@@ -1,0 +1,80 @@
+import { useLayoutEffect, useMemo, useState, type ComponentRef, type RefObject } from 'react';
+import {
+  Animated,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollView,
+  type ScrollViewProps,
+} from 'react-native';
+import { useReducedMotion } from '../../../hooks/useReducedMotion';
+import { NATIVE_DRIVER } from '../../../theme/motion';
+import type { WheelTrack } from '../logic/wheelTrack';
+import { usePointerTurning } from './usePointerTurning';
+
+interface Options {
+  scrollRef: RefObject<ComponentRef<typeof ScrollView> | null>;
+  track: WheelTrack;
+  rowHeight: number;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+interface Position {
+  row: number;
+  /** Null until the wheel is first turned. */
+  leader: 'thumb' | 'value' | null;
+}
+
+interface Wheel {
+  /** The row that holds the value. */
+  row: number;
+  offset: Animated.Value;
+  scrollProps: ScrollViewProps;
+  turnTo: (row: number) => void;
+}
+
+/** Keeps a scroll view and a value in step: a thumb leads the value, and anything else leads the view. */
+export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Options): Wheel {
+  const animated = !useReducedMotion();
+  const [start] = useState(() => ({ x: 0, y: track.rowOf(value) * rowHeight }));
+  const [offset] = useState(() => new Animated.Value(start.y));
+  const [at, setAt] = useState<Position>({ row: track.rowOf(value), leader: null });
+
+  if (track.valueAt(at.row) !== value) setAt({ row: track.rowOf(value, at.row), leader: 'value' });
+
+  useLayoutEffect(() => {
+    if (at.leader === 'value') scrollRef.current?.scrollTo({ y: at.row * rowHeight, animated });
+  }, [at, scrollRef, rowHeight, animated]);
+
+  const moveTo = (position: number, leader: Position['leader']): void => {
+    const row = track.rowAt(position);
+    if (leader === 'thumb' && row === at.row) return;
+    setAt({ row, leader });
+    onChange(track.valueAt(row));
+  };
+  const turnTo = (row: number): void => moveTo(row, 'value');
+  const grab = (): void => setAt(({ row }) => ({ row, leader: 'thumb' }));
+
+  usePointerTurning({ scrollRef, rowHeight, row: at.row, onGrab: grab, onTurnTo: turnTo });
+
+  // Android rounds `snapToInterval` to whole pixels, which adds up to rows over a strip this long.
+  const snapToOffsets = useMemo(
+    () => Array.from({ length: track.rowCount }, (_, row) => row * rowHeight),
+    [track, rowHeight],
+  );
+
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: offset } } }], {
+    useNativeDriver: NATIVE_DRIVER,
+    listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      // Layout and a glide to another row scroll the view too, and must never change the value.
+      if (at.leader === 'thumb') moveTo(nativeEvent.contentOffset.y / rowHeight, 'thumb');
+    },
+  });
+
+  return {
+    row: at.row,
+    offset,
+    turnTo,
+    scrollProps: { contentOffset: start, snapToOffsets, onScroll, onScrollBeginDrag: grab },
+  };
+}
