@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { selectWakeStage } from '../application/selectors/wake';
-import { Backdrop } from '../components/layout/Backdrop';
+import { Ground } from '../components/layout/Backdrop';
 import { Toaster } from '../components/layout/Toaster';
 import { useServices } from '../hooks/useRuntime';
 import { useSelector } from '../hooks/useSelector';
@@ -36,7 +36,7 @@ export function Shell(): ReactElement {
   return (
     <ThemeProvider theme={theme}>
       <InterLoadedContext value={fonts === 'loaded'}>
-        <Backdrop>
+        <Ground>
           {loaded && (
             <Localized>
               <Toaster hushed={alarmed}>
@@ -44,7 +44,7 @@ export function Shell(): ReactElement {
               </Toaster>
             </Localized>
           )}
-        </Backdrop>
+        </Ground>
       </InterLoadedContext>
     </ThemeProvider>
   );

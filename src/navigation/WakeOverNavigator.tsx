@@ -5,13 +5,14 @@ import { Keyboard } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { selectWakeStage } from '../application/selectors/wake';
 import { deferred } from '../components/deferred';
-import { BackListener } from '../components/layout/BackListener';
+import { Ground } from '../components/layout/Backdrop';
 import { Coverable } from '../components/layout/Coverable';
 import { LayerHost } from '../components/layout/Layers';
 import { Trouble } from '../components/layout/Trouble';
 import { useSelector } from '../hooks/useSelector';
 import { useWarmUp } from '../hooks/useWarmUp';
 import { WakeFlow } from '../screens/wake/WakeFlow';
+import { NightOnly } from '../theme/NightOnly';
 
 interface Props {
   /** Something is on screen, so the splash can go. */
@@ -20,8 +21,6 @@ interface Props {
 
 const RootNavigator = deferred(async () => (await import('./RootNavigator')).RootNavigator);
 const WARM_UPS = [RootNavigator.preload];
-
-const stayPut = (): void => undefined;
 
 /** The wake flow stands above the navigator: it needs none to load, and outlives one that crashes. */
 export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Props): ReactElement {
@@ -38,10 +37,9 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
     onDrawn();
   }, [waking, onDrawn]);
 
-  const isDark = mode === 'night' || (waking && stage !== 'greeting');
   return (
     <>
-      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <StatusBar style={waking || mode === 'night' ? 'light' : 'dark'} />
       {navigating && (
         <Coverable covered={waking}>
           <ErrorBoundary FallbackComponent={Trouble} onError={onDrawn}>
@@ -50,12 +48,15 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
         </Coverable>
       )}
       {waking && (
-        <ErrorBoundary FallbackComponent={Trouble} resetKeys={[stage]}>
-          <BackListener onBack={stayPut} />
-          <LayerHost>
-            <WakeFlow />
-          </LayerHost>
-        </ErrorBoundary>
+        <NightOnly>
+          <Ground>
+            <ErrorBoundary FallbackComponent={Trouble} resetKeys={[stage]}>
+              <LayerHost>
+                <WakeFlow />
+              </LayerHost>
+            </ErrorBoundary>
+          </Ground>
+        </NightOnly>
       )}
     </>
   );

@@ -35,7 +35,7 @@ const dayColors = {
   heroTo: BARK,
   plusFrom: CHOCOLATE,
   plusTo: BARK,
-  frost: faded('#C9B9A8', 0.78),
+  frost: faded('#C9B9A8', 0.82),
   scrim: faded(INK, 0.5),
 };
 

@@ -6,7 +6,8 @@ export function Backdrop({ style, ...viewProps }: ViewProps): ReactElement {
   return <Ground {...viewProps} style={[{ backgroundImage: useTheme().glow }, style]} />;
 }
 
-const Ground = styled.View`
+/** The page color alone, for the moment before a screen has loaded. */
+export const Ground = styled.View`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.page};
 `;

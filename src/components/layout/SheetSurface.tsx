@@ -139,7 +139,8 @@ const Paper = styled.View`
   pointer-events: none;
   border-top-left-radius: ${({ theme }) => theme.radius.sheet}px;
   border-top-right-radius: ${({ theme }) => theme.radius.sheet}px;
-  border-width: 1px 1px 0;
+  border-width: 1px;
+  border-bottom-width: 0;
   border-color: ${({ theme }) => theme.colors.cardBorder};
   background-color: ${({ theme }) => theme.colors.raised};
 `;

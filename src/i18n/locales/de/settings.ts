@@ -48,7 +48,7 @@ export const settings: Copy['settings'] = {
     systemLanguage: 'Systemsprache',
   },
   version: 'Morrowkin {{version}}',
-  privacy: 'Kein Konto. Alles bleibt auf diesem Gerät.',
+  privacy: 'Funktioniert offline und ohne Konto.',
   silencers: {
     title: 'Ersatzwecker',
     link: 'Was Wecker verstummen lässt',

@@ -46,7 +46,7 @@ export const settings = {
     systemLanguage: 'System language',
   },
   version: 'Morrowkin {{version}}',
-  privacy: 'No account. Everything stays on this device.',
+  privacy: 'Works offline, with no account.',
   silencers: {
     title: 'Backup alarm',
     link: 'What can silence an alarm',

@@ -48,7 +48,7 @@ export const settings: Copy['settings'] = {
     systemLanguage: 'Idioma del sistema',
   },
   version: 'Morrowkin {{version}}',
-  privacy: 'Sin cuenta. Todo se queda en este dispositivo.',
+  privacy: 'Funciona sin conexión y sin cuenta.',
   silencers: {
     title: 'Alarma de respaldo',
     link: 'Qué puede silenciar una alarma',
