@@ -55,7 +55,11 @@ export function createBrowserNotifier(clock: Clock): AlarmNotifier {
       waitForNext();
       return alarm.id;
     },
-    cancel: async (ids) => ids.forEach(pending.remove),
+    async cancel(ids) {
+      // The app's own timer can come first, and then drops an alert that a phone would have shown.
+      deliverDue();
+      ids.forEach(pending.remove);
+    },
     cancelAll: async () => pending.list().forEach(({ id }) => pending.remove(id)),
     getPermission: async () => browserTray.permission(),
     requestPermission: browserTray.requestPermission,
