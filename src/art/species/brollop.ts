@@ -1,4 +1,4 @@
-import { face } from '../pen/face';
+import { face, type Pose } from '../pen/face';
 import { BLUE, FOAM, GOLD, PEACH, SKY, TEAL } from '../pen/palette';
 import { drop, groundShadow } from '../pen/parts';
 import { dots, mapPoints, pair } from '../pen/paths';

@@ -1,4 +1,4 @@
-import { face } from '../pen/face';
+import { face, type Pose } from '../pen/face';
 import { CREAM, GOLD, GREEN, LIME, PEACH, PLUM, WHITE } from '../pen/palette';
 import { flame, groundShadow, leaf } from '../pen/parts';
 import { box, dots, oval, pair, wheel, type PathData, type Spot } from '../pen/paths';

@@ -1,4 +1,4 @@
-import { face } from '../pen/face';
+import { face, type Pose } from '../pen/face';
 import { BARK, BUTTER, CREAM, GOLD, INK, IRON, ORANGE, RED, WHITE } from '../pen/palette';
 import { DROP, flame, FLAME, groundShadow } from '../pen/parts';
 import { box, dots, oval, pair, placed } from '../pen/paths';
@@ -22,7 +22,11 @@ const young = (pose: Pose): Sketch => [
   put(flame(), [50, 50, 0.6]),
   shaded(box(45, 52, 10, 14, 1) + box(42, 49, 16, 5, 2), IRON),
   solid(pair(placed(LEG, [46, 109, 0.9])), IRON.lit),
-  shaded(box(37, 64, 46, 39, 12), RED),
+  put(mitt(), [34, 88, 0.66, -112], [85, 82, 0.66, 52]),
+  shaded(
+    'M42 64L78 64C82 72 85 78 85 86C85 98 76 103 60 103C44 103 35 98 35 86C35 78 38 72 42 64Z',
+    RED,
+  ),
   solid(box(35, 61, 50, 7, 3.5), IRON.lit),
   solid(box(42, 73, 36, 23, 9), BUTTER.lit),
   put(face(pose, { gap: 8.5 }), [60.5, 82, 0.92]),

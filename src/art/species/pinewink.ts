@@ -1,6 +1,6 @@
 import { face, type Pose } from '../pen/face';
-import { BARK, CARAMEL, CREAM, GOLD, GREEN, PINE } from '../pen/palette';
-import { groundShadow, LEAF } from '../pen/parts';
+import { BARK, CARAMEL, CREAM, GOLD, GREEN, PINE, RED } from '../pen/palette';
+import { groundShadow } from '../pen/parts';
 import { box, oval, pair, placed, type Spot } from '../pen/paths';
 import { cord, line, put, shaded, solid, type Sketch } from '../pen/strokes';
 import type { Stages } from './stages';
@@ -12,10 +12,13 @@ const SPREAD_WING =
   'M38 52C28 50 18 42 9 28C3 35 4 44 9 49C3 52 6 61 13 63C9 68 14 75 21 74C20 80 28 84 38 78Z';
 const TUFT = 'M4 4C-4 4-9-3-9-12Q-5-11-3-8Q-3-13 0-16C5-11 8-3 4 4Z';
 
-const stalk = (): Sketch => [
-  cord('M1-5L12-12M1-5L14-6M1-5L7-16', PINE.lit, 1.8),
-  cord('M0 3Q0-4-2-8', BARK.lit, 3.4),
-];
+const needles = (): Sketch =>
+  solid(
+    placed('M0 0Q-6-9 0-18Q6-9 0 0Z', [0, 0, 0.9, 14], [0, 0, 0.9, 86], [0, 0, 1, 50]),
+    GREEN.lit,
+  );
+
+const stalk = (): Sketch => [put(needles(), [0, -4]), cord('M0 3Q0-4-2-8', BARK.lit, 3.4)];
 
 const scales = (color: string, y: number, ...columns: readonly number[]): Sketch => ({
   ...solid(placed(SCALE, ...columns.map((x): Spot => [x, y - Math.abs(x) / 7, 1, -x])), color),
@@ -34,28 +37,21 @@ const owl = (pose: Pose): Sketch => [
 ];
 
 const young = (pose: Pose): Sketch => [
-  groundShadow(19),
-  put(stalk(), [60, 58, 1.2]),
-  solid(
-    pair(
-      placed(
-        LEAF,
-        [52, 99, 0.6, -124],
-        [46, 94, 0.62, -114],
-        [43, 87, 0.66, -104],
-        [42, 79, 0.58, -92],
-        [43, 71, 0.48, -72],
-      ),
-    ),
-    CARAMEL.shade,
-  ),
-  put(owl(pose), [60, 83, 0.82]),
+  groundShadow(28),
+  put(stalk(), [57, 55, 0.85, -8]),
+  cord('M30 108Q56 103 76 106Q84 106 88 99', BARK.lit, 4),
+  put(needles(), [88, 100, 0.8, -30], [33, 107, 0.6, -95]),
+  put(owl(pose), [59, 79, 0.8, -5]),
+  solid(pair(placed(FOLDED_WING, [39, 84, 0.5, -14]), 59), PINE.lit),
 ];
 
 const growing = (pose: Pose): Sketch => [
   groundShadow(26),
-  shaded(pair(placed(TUFT, [44, 49, 0.9, -18]) + placed(FOLDED_WING, [33, 79, 1.05, 12])), PINE),
-  put(owl(pose), [60, 76, 1.04]),
+  shaded(pair(placed(TUFT, [43, 43, 1.1, -18]) + placed(FOLDED_WING, [30, 77, 1.1, 12])), PINE),
+  put(owl(pose), [60, 73, 1.14]),
+  solid('M69 84L79 82L84 99L73 102Z', RED.lit),
+  solid('M31 75Q60 85 89 75Q91 80 87 84Q60 94 33 84Q29 80 31 75Z', RED.lit),
+  line('M43 81L42 84M54 82.6L54 86M66 82.6L66 86M77 81L78 84M74.5 96L80 94.6', CREAM.lit, 2.4),
 ];
 
 const grown = (pose: Pose): Sketch => [

@@ -1,4 +1,4 @@
-import { face } from '../pen/face';
+import { face, type Pose } from '../pen/face';
 import { BARK, BLUE, CREAM, FOAM, GOLD, PEACH, SKY, WHITE } from '../pen/palette';
 import { drop, DROP, groundShadow } from '../pen/parts';
 import { box, dots, oval, pair, placed, type Spot } from '../pen/paths';
@@ -78,13 +78,13 @@ const grown = (pose: Pose): Sketch => [
   solid(box(35, 33, 50, 6, 3), GOLD.lit),
   gleam('M32 68Q33 58 38 50'),
   put(face(pose, { gap: 14, mouth: 'none' }), [60, 63, 1.08]),
-  solid(pair('M50 75C48 81 42 83 35 79C37 90 53 90 56 78Z'), CREAM.lit),
+  solid(pair('M52 74C50 79 45 81 39 78C41 88 54 87 56 78Z'), CREAM.lit),
   solid(
-    'M53 70C51 88 54 104 67 105C74 105 79 102 81 97L73 92C72 95 69 96 67 94C64 90 66 80 67 70',
+    'M53 70C50 88 54 106 70 106C80 106 86 102 88 96Q86 91 80 93C78 97 72 98 69 95C65 91 65 80 67 70',
     SKY.lit,
   ),
   line('M57 77Q60 79 63 77M58 84Q62 85 65 83', BLUE.lit, 1.5),
-  solid(placed(box(-6.5, -2, 13, 4.6, 2.3), [77, 94, 1, 32]), GOLD.lit),
+
   gleam('M32 24C27 19 36 16 32 10M88 24C83 19 92 16 88 10'),
 ];
 

@@ -7,13 +7,13 @@ import type { Stages } from './stages';
 
 const RAY = 'M-8-20C-13-30-1-31 2-38C9-33 12-27 8-20Z';
 
-const head = (pose: Pose, eyes: 'wide' | 'drowsy' | 'keen'): Sketch => [
+const head = (pose: Pose, eyes: 'wide' | 'content' | 'keen'): Sketch => [
   solid(pair(oval(17, -15, 7), 0), GOLD.lit),
   patch(pair(oval(17.5, -15.5, 3.4), 0), RED.lit),
   shaded('M0-19C14-19 23-10 23 2C23 14 13 19 0 19C-13 19-23 14-23 2C-23-10-14-19 0-19Z', GOLD),
   line('M1-17L1-12M-4-16.5L-3.4-13M6-16.5L5.4-13', ORANGE.shade),
   patch(oval(1, 9, 9.5, 8), CREAM.lit),
-  put(face(pose, { eyes, gap: 11, mouth: eyes === 'drowsy' ? 'yawn' : 'whiskery' }), [1, 1]),
+  put(face(pose, { eyes, gap: 11, mouth: eyes === 'content' ? 'yawn' : 'whiskery' }), [1, 1]),
   patch('M-2.2 1.6Q1 .4 4.2 1.6Q3.4 4.6 1 5Q-1.4 4.6-2.2 1.6Z', RED.shade),
 ];
 
@@ -39,7 +39,7 @@ const growing = (pose: Pose): Sketch => [
   put(flame(), [20, 88, 0.85]),
   put(seatedBody(), [60, 109]),
   shaded(wheel(oval(0, -24, 8.5), 11, [60, 55]), ORANGE),
-  put(head(pose, 'drowsy'), [60, 56]),
+  put(head(pose, 'content'), [60, 56]),
 ];
 
 const grown = (pose: Pose): Sketch => [

@@ -9,6 +9,7 @@ import { Sunrise } from '../../art/Sunrise';
 import { Button } from '../../components/common/Button';
 import { NumberTiles, type NumberTile } from '../../components/common/NumberTiles';
 import { Text } from '../../components/common/Text';
+import { missionDurationMs, upAt } from '../../domain/reports/report';
 import type { WakeSession } from '../../domain/wake/types';
 import { announce } from '../../hooks/announce';
 import { useFormat } from '../../hooks/useFormat';
@@ -32,14 +33,14 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
   const { width, height, gutter, isCompact } = useLayoutSize();
   const lead = useSelector(selectLeadCreature);
 
-  const { reward, missionStartedAt, missionEndedAt, snoozeCount } = session;
-  const upAt = missionEndedAt ?? session.rangAt;
+  const { reward, snoozeCount } = session;
+  const time = format.clockAt(upAt(session) ?? session.rangAt);
   const title = t(session.kind === 'nap' ? 'greeting.napTitle' : 'greeting.title');
   useEffect(() => announce(title), [title]);
 
   const tiles: NumberTile[] = [
     {
-      value: format.stopwatch(upAt - (missionStartedAt ?? upAt)),
+      value: format.stopwatch(missionDurationMs(session) ?? 0),
       label: t('greeting.missionTime'),
     },
     { value: snoozeCount, label: t('greeting.snoozes') },
@@ -73,7 +74,7 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
                 {title}
               </Text>
               <Text tone="quiet" align="center">
-                {t('greeting.upAt', { time: format.clockAt(upAt) })}
+                {t('greeting.upAt', { time })}
               </Text>
             </View>
             <NumberTiles tiles={tiles} />

@@ -7,6 +7,7 @@ import { RowGroup } from '../../components/common/RowGroup';
 import { speciesById } from '../../domain/creatures/species';
 import type { Reward } from '../../domain/progress/types';
 import { Experience } from '../progress/components/Experience';
+import { Portrait } from '../progress/components/Portrait';
 import { FORM_LEVELS } from '../progress/logic/formLevels';
 import { REWARD_ART_SIZE, RewardRow } from './components/RewardRow';
 import { achievementsOf, hasRewardRows } from './logic/rewardRows';
@@ -29,10 +30,14 @@ export function RewardList({ reward }: Props): ReactElement | null {
           title={t('greeting.rewards.streak', { days: streak })}
         />
       ) : null}
-      {joinedSpeciesIds.map(speciesById).map(({ id, name }) => (
+      {joinedSpeciesIds.map(speciesById).map(({ id, name, element }) => (
         <RewardRow
           key={id}
-          art={<CreatureArt speciesId={id} level={1} size={REWARD_ART_SIZE} />}
+          art={
+            <Portrait element={element}>
+              <CreatureArt speciesId={id} level={1} size={REWARD_ART_SIZE} />
+            </Portrait>
+          }
           kicker={t('greeting.rewards.discovery')}
           title={t('greeting.rewards.joined', { name })}
           detail={t(`creatures.character.${id}`)}
@@ -63,7 +68,7 @@ export function RewardList({ reward }: Props): ReactElement | null {
       {achievementsOf(reward).map((id) => (
         <RewardRow
           key={id}
-          art={<BadgeArt achievementId={id} unlocked size={REWARD_ART_SIZE} />}
+          art={<BadgeArt achievementId={id} unlocked size={56} />}
           kicker={t('greeting.rewards.achievement')}
           title={t(`achievements.${id}.title`)}
           detail={t(`achievements.${id}.description`)}

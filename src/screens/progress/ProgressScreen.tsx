@@ -55,8 +55,17 @@ export function ProgressScreen(): ReactElement {
       {isPastFirstPaint && (
         <>
           <Roster />
-          <AchievementGrid />
-          <Catalog />
+          {lead ? (
+            <>
+              <Catalog />
+              <AchievementGrid />
+            </>
+          ) : (
+            <>
+              <AchievementGrid />
+              <Catalog />
+            </>
+          )}
         </>
       )}
     </TabPage>

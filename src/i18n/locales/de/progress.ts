@@ -27,7 +27,8 @@ export const progress: Copy['progress'] = {
   number: 'Nr. {{number}}',
   undiscovered: 'Unentdeckt',
   achievements: 'Erfolge',
-  locked: 'Gesperrt, {{share}}',
+  locked: 'Gesperrt',
+  unlocked: 'Freigeschaltet',
   unlockedOn: 'Freigeschaltet am {{date}}',
   creature: {
     strangerTitle: 'Wer mag das sein?',

@@ -24,7 +24,8 @@ export const progress = {
   number: 'No. {{number}}',
   undiscovered: 'Undiscovered',
   achievements: 'Achievements',
-  locked: 'Locked, {{share}}',
+  locked: 'Locked',
+  unlocked: 'Unlocked',
   unlockedOn: 'Unlocked {{date}}',
   creature: {
     strangerTitle: 'Who could this be?',

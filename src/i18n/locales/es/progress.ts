@@ -27,7 +27,8 @@ export const progress: Copy['progress'] = {
   number: 'N.º {{number}}',
   undiscovered: 'Sin descubrir',
   achievements: 'Logros',
-  locked: 'Bloqueado, {{share}}',
+  locked: 'Bloqueado',
+  unlocked: 'Desbloqueado',
   unlockedOn: 'Desbloqueado el {{date}}',
   creature: {
     strangerTitle: '¿Quién será?',

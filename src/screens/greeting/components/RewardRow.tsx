@@ -13,7 +13,7 @@ interface Props {
   children?: ReactNode;
 }
 
-export const REWARD_ART_SIZE = 60;
+export const REWARD_ART_SIZE = 72;
 
 export function RewardRow({ art, kicker, title, detail, children }: Props): ReactElement {
   const { largeText } = useLayoutSize();

@@ -24,7 +24,7 @@ export function AchievementDetail({ achievement }: Props): ReactElement {
       {unlockedAt === null ? (
         <>
           <Bar value={progress / target} />
-          <Pill icon="lock-closed" label={t('progress.locked', { share })} />
+          <Pill icon="lock-closed" label={`${t('progress.locked')} · ${share}`} />
         </>
       ) : (
         <Pill

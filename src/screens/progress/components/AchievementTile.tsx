@@ -23,10 +23,13 @@ export const AchievementTile = memo(function AchievementTile({
   const title = t(`achievements.${id}.title`);
   const date = unlockedAt === null ? null : dateOf(unlockedAt);
   const share = t('progress.share', { done: progress, total: target });
-  const status = date ? t('progress.unlockedOn', { date }) : t('progress.locked', { share });
+  const status = t(date ? 'progress.unlocked' : 'progress.locked');
 
   return (
-    <GridTile aria-label={`${title}, ${status}`} onPress={() => onPress(achievement)}>
+    <GridTile
+      aria-label={[title, date ?? share, status].join(', ')}
+      onPress={() => onPress(achievement)}
+    >
       <BadgeArt achievementId={id} unlocked={date !== null} size={64} />
       <Title variant="caption" weight="semiBold" align="center">
         {title}

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { styled } from 'styled-components/native';
 import { ELEMENT_COLORS } from '../../../art/elements';
 import type { Element } from '../../../domain/creatures/types';
-import { faded } from '../../../theme/theme';
 
 interface Props {
   element: Element;
@@ -14,7 +13,7 @@ interface Props {
 export function Portrait({ element, children }: Props): ReactElement {
   return (
     <View>
-      <Disc style={{ backgroundColor: faded(ELEMENT_COLORS[element].main, 0.22) }} />
+      <Disc style={{ backgroundColor: ELEMENT_COLORS[element].soft }} />
       <View>{children}</View>
     </View>
   );

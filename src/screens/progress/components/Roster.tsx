@@ -18,7 +18,7 @@ import { Experience } from './Experience';
 import { Portrait } from './Portrait';
 import { Section } from './Section';
 
-const CARD_WIDTH = 184;
+const CARD_WIDTH = 162;
 
 export function Roster(): ReactElement | null {
   const { t } = useTranslation();
@@ -76,7 +76,7 @@ export function Roster(): ReactElement | null {
 const Member = styled(Card)`
   justify-content: space-between;
   gap: 12px;
-  padding: 12px;
+  padding: 10px;
 `;
 
 const Likeness = styled(Tappable)`
