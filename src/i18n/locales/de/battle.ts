@@ -9,7 +9,7 @@ export const battle: Copy['battle'] = {
     plain: 'Treffer: {{damage}} Schaden',
     weak: 'Nur gestreift: {{damage}} Schaden',
   },
-  reply: '{{wild}} kontert: {{move}}, {{damage}}.',
+  reply: '{{move}} von {{wild}} kostet {{damage}}.',
   won: 'Gewonnen!',
   wonDetail: '{{wild}} macht ein Nickerchen.',
   lost: '{{lead}} ist eingenickt',

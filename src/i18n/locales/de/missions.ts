@@ -55,7 +55,7 @@ export const missions: Copy['missions'] = {
     steps: '{{count}} Schritte',
     shakes: '{{count}}-mal',
   },
-  picker: { title: 'Mission', use: 'Diese Mission wählen', chosen: 'Gewählt: {{settings}}' },
+  picker: { title: 'Mission', use: 'Diese Mission wählen', chosen: '{{settings}}, gewählt' },
   preview: {
     title: 'Vorschau',
     leave: 'Vorschau verlassen',

@@ -52,7 +52,7 @@ export const missions = {
     steps: '{{count}} steps',
     shakes: '{{count}} shakes',
   },
-  picker: { title: 'Mission', use: 'Use this mission', chosen: 'Chosen: {{settings}}' },
+  picker: { title: 'Mission', use: 'Use this mission', chosen: '{{settings}}, chosen' },
   preview: {
     title: 'Preview',
     leave: 'Leave preview',

@@ -9,7 +9,7 @@ export const battle: Copy['battle'] = {
     plain: 'Un golpe normal de {{damage}}',
     weak: 'Un golpecito de {{damage}}',
   },
-  reply: '{{wild}} replica: {{move}}, {{damage}}.',
+  reply: '{{wild}} quita {{damage}} con {{move}}.',
   won: '¡Has ganado!',
   wonDetail: '{{wild}} se echa una siesta.',
   lost: '{{lead}} se ha dormido',

@@ -55,7 +55,7 @@ export const missions: Copy['missions'] = {
     steps: '{{count}} pasos',
     shakes: '{{count}} sacudidas',
   },
-  picker: { title: 'Misión', use: 'Usar esta misión', chosen: 'Elegida: {{settings}}' },
+  picker: { title: 'Misión', use: 'Usar esta misión', chosen: '{{settings}}, misión elegida' },
   preview: {
     title: 'Probar',
     leave: 'Salir de la prueba',

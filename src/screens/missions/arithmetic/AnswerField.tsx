@@ -2,7 +2,7 @@ import type { ComponentRef, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 import type { ColorToken } from '../../../theme/theme';
 import { useTypeStyle } from '../../../theme/typography';
 import { VERDICT_LOOKS, type Verdict } from '../components/Remark';
@@ -19,7 +19,7 @@ interface Props {
 export function AnswerField({ ref, entry, verdict, onWrite, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { isCompact } = useLayoutSize();
+  const { isCompact } = useMissionLayout();
   const typeStyle = useTypeStyle(isCompact ? 'display' : 'clock', 'bold');
   return (
     <Field

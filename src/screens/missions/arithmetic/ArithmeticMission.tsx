@@ -16,11 +16,12 @@ import { AnswerField } from './AnswerField';
 import { Keypad, KEYPAD_HEIGHT } from './Keypad';
 import { useQuiz } from './useQuiz';
 
-const ROOMY_QUESTION = { fontSize: 52, lineHeight: 64 };
+/** The longest question, "88 × 88 + 88", is about this many times as wide as its type is high. */
+const QUESTION_EMS = 6.8;
 
 export function ArithmeticMission(props: MissionViewProps<'arithmetic'>): ReactElement {
   const { t } = useTranslation();
-  const { isCompact } = useMissionLayout();
+  const fontSize = Math.round(useMissionLayout().controlsWidth / QUESTION_EMS);
   const { quiz, entry, write, submit } = useQuiz(props);
   const { question, solved: done, mistakes } = quiz;
   const total = props.config.questionCount;
@@ -60,7 +61,7 @@ export function ArithmeticMission(props: MissionViewProps<'arithmetic'>): ReactE
                 weight="bold"
                 align="center"
                 tabular={false}
-                style={!isCompact && ROOMY_QUESTION}
+                style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
               >
                 {question.text}
               </Text>

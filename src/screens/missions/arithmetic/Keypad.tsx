@@ -20,7 +20,7 @@ export const Keypad = memo(function Keypad({ onDigit, onErase, onSubmit }: Props
   const { space } = useTheme();
   const digitKey = (digit: string): ReactElement => (
     <Key key={digit} aria-label={digit} onPress={() => onDigit(digit)}>
-      <Text variant="display" weight="medium">
+      <Text variant="display" weight="medium" maxFontSizeMultiplier={1.05}>
         {digit}
       </Text>
     </Key>

@@ -1,109 +1,60 @@
 import { memo, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import Svg, { Circle, Ellipse, Path } from 'react-native-svg';
-import { useTheme } from 'styled-components/native';
-import { BARK, BUTTER, CARAMEL, PEACH } from '../../../art/pen/palette';
+import Svg, { Circle } from 'react-native-svg';
+import { BUTTER, CREAM, NAVY, ORANGE, PEACH, PLUM, SKY } from '../../../art/pen/palette';
 import { useGlide } from '../../../hooks/useGlide';
 import { faded } from '../../../theme/theme';
+import { keyframes } from '../hooks/useFlourish';
 
-interface Size {
-  width: number;
-  height: number;
-}
-
-interface Props extends Size {
+interface Props {
   /** From 0, the end of the night, to 1, with the sun up. */
   light: number;
+  sunSize: number;
 }
 
 const RISE_MS = 900;
+const NIGHT_SKY = `linear-gradient(${faded(NAVY.shade, 0.32)}, ${faded(PLUM.shade, 0.5)} 26%, ${faded(ORANGE.lit, 0.8)} 48%)`;
+const MORNING_SKY = `linear-gradient(${SKY.shade}, ${PEACH.lit} 28%, ${BUTTER.shade} 48%)`;
 
-/** Across, down (both in percent of the stage) and radius. */
-const STARS = [
-  [7, 33, 1],
-  [18, 27, 1.4],
-  [31, 31, 0.9],
-  [44, 25, 1.1],
-  [58, 6, 1.5],
-  [63, 19, 0.9],
-  [72, 10, 1],
-  [83, 4, 1],
-  [89, 14, 1.6],
-  [96, 25, 1],
-] as const;
+/** In percent of the stage's height, from left to right. */
+const STAR_DEPTHS = [33, 27, 31, 4, 25, 6, 19, 10, 4, 15, 25];
 
-const Stars = memo(function Stars({ width, height }: Size): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Svg width={width} height={height}>
-      {STARS.map(([x, y, radius]) => (
-        <Circle key={x} cx={`${x}%`} cy={`${y}%`} r={radius} fill={colors.text} />
-      ))}
-    </Svg>
-  );
-});
+const STARS = (
+  <Svg width="100%" height="100%">
+    {STAR_DEPTHS.map((depth, index) => (
+      <Circle
+        key={index}
+        cx={`${7 + 9 * index}%`}
+        cy={`${depth}%`}
+        r={index % 4 === 1 ? 1.5 : 1}
+        fill={CREAM.lit}
+      />
+    ))}
+  </Svg>
+);
 
-const Hills = memo(function Hills({ width, height }: Size): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Svg
-      width={width}
-      height={height}
-      viewBox="0 0 100 100"
-      preserveAspectRatio="none"
-      style={StyleSheet.absoluteFill}
-    >
-      <Path d="M0 43C10 39 20 42 32 46S56 45 68 41 90 38 100 42V100H0Z" fill={BARK.shade} />
-      <Path d="M0 58C16 60 32 55 50 51S84 46 100 50V100H0Z" fill={colors.heroFrom} />
-      <Ellipse cx={76} cy={56} rx={20} ry={4} fill={BARK.shade} />
-      <Path d="M0 69C18 64 40 67 58 72S88 75 100 72V100H0Z" fill={colors.heroTo} />
-      <Ellipse cx={24} cy={92.5} rx={21} ry={4.4} fill={colors.heroFrom} />
-    </Svg>
-  );
-});
-
-/** The battle's scenery. The sun climbs as the wild creature tires, and a win brings the morning. */
-export const Daybreak = memo(function Daybreak({ width, height, light }: Props): ReactElement {
-  const { colors } = useTheme();
+/** The battle's sky. The sun climbs as the wild creature tires, and a win brings the morning. */
+export const Daybreak = memo(function Daybreak({ light, sunSize }: Props): ReactElement {
   const rise = useGlide(light, RISE_MS);
-  const between = (night: number, day: number): Animated.AnimatedInterpolation<number> =>
-    rise.interpolate({ inputRange: [0, 1], outputRange: [night, day] });
-  const sun = Math.min(width, height) * 0.24;
-
   return (
-    <View
-      aria-hidden
-      style={[
-        StyleSheet.absoluteFill,
-        {
-          backgroundImage: `linear-gradient(${colors.raised}, ${colors.heroTo} 22%, ${BARK.lit} 48%)`,
-        },
-      ]}
-    >
-      <Stars width={width} height={height} />
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundImage: NIGHT_SKY }]}>
+      {STARS}
       <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          {
-            opacity: rise,
-            backgroundImage: `linear-gradient(${CARAMEL.shade}, ${PEACH.shade} 26%, ${BUTTER.shade} 48%)`,
-          },
-        ]}
+        style={[StyleSheet.absoluteFill, { opacity: rise, backgroundImage: MORNING_SKY }]}
       />
       <Animated.View
         style={{
           position: 'absolute',
-          left: width * 0.4 - sun / 2,
-          top: height * 0.47,
-          width: sun,
-          height: sun,
-          borderRadius: sun,
-          backgroundColor: BUTTER.lit,
-          boxShadow: `0px 0px ${sun * 0.7}px ${sun * 0.2}px ${faded(BUTTER.lit, 0.45)}`,
-          transform: [{ translateY: between(-sun * 0.22, -sun * 0.95) }],
+          left: '27%',
+          top: '47%',
+          width: sunSize,
+          height: sunSize,
+          borderRadius: sunSize,
+          backgroundImage: `linear-gradient(${CREAM.lit}, ${BUTTER.lit})`,
+          boxShadow: `0px 0px 48px 14px ${faded(BUTTER.lit, 0.45)}`,
+          transform: [{ translateY: keyframes(rise, [-sunSize * 0.22, -sunSize]) }],
         }}
       />
-      <Hills width={width} height={height} />
     </View>
   );
 });

@@ -32,7 +32,7 @@ export const MoveButton = memo(function MoveButton({
   const disc = compact ? 28 : 38;
   return (
     <Body
-      aria-label={`${name}. ${element} ${beats}`}
+      aria-label={`${element}: ${name} ${beats}`}
       aria-busy={busy}
       onPress={() => onPlay(move)}
       style={{

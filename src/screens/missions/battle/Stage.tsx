@@ -1,7 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
 import styled from 'styled-components/native';
+import type { Side } from '../../../domain/missions/battle';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 import { Combatant } from './Combatant';
 import { Daybreak } from './Daybreak';
+import { FOOTHOLDS, Habitat } from './Habitat';
 import { NamePlate } from './NamePlate';
 import type { BattleScene } from './useBattle';
 
@@ -9,41 +13,41 @@ interface Props {
   scene: BattleScene;
 }
 
-const SMALLEST = { width: 240, height: 196 };
-/** Where a creature's feet are in its picture. */
+/** How far down its picture a creature's feet are. */
 const FEET = 0.92;
 
+const standing = (side: Side, size: number): ViewStyle => ({
+  left: `${FOOTHOLDS[side].cx}%`,
+  top: `${FOOTHOLDS[side].cy}%`,
+  marginLeft: -size / 2,
+  marginTop: -size * FEET,
+});
+
+/** Everything is placed in percent and nothing is measured, so the first frame is already right. */
 export function Stage({ scene }: Props): ReactElement {
-  const [{ width, height }, setSize] = useState(SMALLEST);
+  const { width, height } = useWindowDimensions();
+  const { sideways, isCompact, controlsWidth } = useMissionLayout();
   const { lead, wild } = scene.battle;
-  const near = Math.min(width * 0.5, height * 0.58);
+  const near = sideways
+    ? Math.min(width * 0.18, height * 0.4)
+    : Math.min(controlsWidth / 2, height * 0.24);
   const far = near * 0.9;
-  const roomy = height > 300;
 
   return (
-    <Frame onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
-      <Daybreak width={width} height={height} light={1 - wild.hp / wild.maxHp} />
-      <Combatant
-        side="wild"
-        scene={scene}
-        size={far}
-        style={{ left: width * 0.76 - far / 2, top: height * 0.56 - far * FEET }}
-      />
-      <Combatant
-        side="lead"
-        scene={scene}
-        size={near}
-        style={{ left: width * 0.24 - near / 2, top: height * 0.93 - near * FEET }}
-      />
-      <NamePlate side="wild" fighter={wild} roomy={roomy} />
-      <NamePlate side="lead" fighter={lead} roomy={roomy} />
+    <Frame>
+      <Daybreak sunSize={near / 2} light={1 - wild.hp / wild.maxHp} />
+      <Habitat element={wild.species.element} />
+      <Combatant side="wild" scene={scene} size={far} style={standing('wild', far)} />
+      <Combatant side="lead" scene={scene} size={near} style={standing('lead', near)} />
+      <NamePlate side="wild" fighter={wild} roomy={!isCompact} />
+      <NamePlate side="lead" fighter={lead} roomy={!isCompact} />
     </Frame>
   );
 }
 
 const Frame = styled.View`
   flex-grow: 1;
-  min-height: ${SMALLEST.height}px;
+  min-height: 208px;
   justify-content: space-between;
   overflow: hidden;
   border-radius: ${({ theme }) => theme.radius.hero}px;

@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import type { Blow } from '../../../domain/missions/battle';
 import type { ColorToken } from '../../../theme/theme';
 import type { BattleScene } from './useBattle';
 
@@ -20,10 +19,6 @@ export function describeScene(
   const advice = t('battle.advice', {
     element: t(`creatures.elements.${battle.wild.species.element}`),
   });
-  const valuesOf = ({ move, damage }: Blow): { move: string; damage: number } => ({
-    move: t(`creatures.moves.${move.id}`),
-    damage,
-  });
 
   if (winner === 'lead')
     return { headline: t('battle.won'), detail: t('battle.wonDetail', { wild }), tone: 'success' };
@@ -37,7 +32,13 @@ export function describeScene(
     };
   return {
     headline: t(`battle.hit.${attack.effect}`, { damage: attack.damage }),
-    detail: reply ? t('battle.reply', { wild, ...valuesOf(reply) }) : '',
+    detail: reply
+      ? t('battle.reply', {
+          wild,
+          move: t(`creatures.moves.${reply.move.id}`),
+          damage: reply.damage,
+        })
+      : '',
     tone: EFFECT_TONES[attack.effect],
   };
 }

@@ -42,7 +42,7 @@ export function useBattle({
   onFail,
   onComplete,
 }: MissionViewProps<'battle'>): BattlePlay {
-  const { clock, random } = useServices();
+  const { clock, lifecycle, random } = useServices();
   const ownLead = useSelector(selectLeadCreature);
   const [opening] = useState(() => {
     const lead = mode === 'wake' && ownLead ? ownLead : STARTER;
@@ -55,10 +55,10 @@ export function useBattle({
     if (!turn) return undefined;
     const { attack, reply, after: battle } = turn;
     const winner = winnerOf(battle);
-    const timers: (() => void)[] = [];
+    const waits: (() => void)[] = [];
     let elapsed = 0;
     const then = (wait: number, beat: () => void): void =>
-      void timers.push(clock.after((elapsed += wait), beat));
+      void waits.push(clock.after((elapsed += wait), beat));
 
     if (reply) then(BLOW_MS, () => setScene({ battle, attack, reply }));
     then(BLOW_MS, () => {
@@ -73,6 +73,8 @@ export function useBattle({
         difficulty,
       };
       then(VICTORY_MS, () => onComplete(victory));
+      // Locking the phone stops the timers, and must not leave a won battle ringing.
+      waits.push(lifecycle.onChange(() => onComplete(victory)));
     } else if (winner === 'wild') {
       // The same opponent again, so that what the sleeper just learned still holds.
       then(DEFEAT_MS, () => {
@@ -80,8 +82,8 @@ export function useBattle({
         setTurn(null);
       });
     }
-    return () => timers.forEach((cancel) => cancel());
-  }, [clock, difficulty, onComplete, onFail, opening, turn]);
+    return () => waits.forEach((cancel) => cancel());
+  }, [clock, difficulty, lifecycle, onComplete, onFail, opening, turn]);
 
   const play = useHandler((move: Move) => {
     onInteract();

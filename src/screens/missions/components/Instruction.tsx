@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Text } from '../../../components/common/Text';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Remark, type Verdict } from './Remark';
 
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function Instruction({ title, remark, verdict }: Props): ReactElement {
-  const { isCompact } = useLayoutSize();
+  const { isCompact } = useMissionLayout();
   useAnnouncement(title);
   return (
     <Lines $roomy={!isCompact}>

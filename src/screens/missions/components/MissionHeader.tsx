@@ -5,7 +5,8 @@ import styled from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Text } from '../../../components/common/Text';
-import type { MissionType } from '../../../domain/missions/types';
+import type { Mission } from '../../../domain/missions/types';
+import { describeMission } from '../describeMission';
 import { missionIcon } from '../missionIcon';
 
 export interface MissionProgress {
@@ -16,22 +17,23 @@ export interface MissionProgress {
 }
 
 interface Props {
-  type: MissionType;
+  mission: Mission;
+  /** Without it, the mission's settings are shown. */
   progress?: MissionProgress;
 }
 
-export function MissionHeader({ type, progress }: Props): ReactElement {
+export function MissionHeader({ mission, progress }: Props): ReactElement {
   const { t } = useTranslation();
   const { done = 0, total = 0, segments = 0 } = progress ?? {};
   const count = t('missions.progress', { done, total });
   return (
     <View>
       <Line>
-        <Icon name={missionIcon(type)} size={16} />
+        <Icon name={missionIcon(mission.type)} size={16} />
         <Name role="heading" aria-level={1} variant="overline" tone="quiet">
-          {t(`missions.names.${type}`)}
+          {t(`missions.names.${mission.type}`)}
         </Name>
-        {progress && (
+        {progress ? (
           <View
             accessible
             role="progressbar"
@@ -45,6 +47,10 @@ export function MissionHeader({ type, progress }: Props): ReactElement {
               {count}
             </Text>
           </View>
+        ) : (
+          <Text variant="label" tone="accent">
+            {describeMission(mission, t)}
+          </Text>
         )}
       </Line>
       {segments > 0 && (

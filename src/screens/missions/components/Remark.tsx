@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
-import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 
 export type Verdict = 'right' | 'wrong';
 
@@ -18,7 +18,7 @@ interface Props {
 
 /** A line of advice, or how the last try went. */
 export function Remark({ text, verdict }: Props): ReactElement {
-  const { isCompact } = useLayoutSize();
+  const { isCompact } = useMissionLayout();
   const look = verdict && VERDICT_LOOKS[verdict];
   return (
     <Line>

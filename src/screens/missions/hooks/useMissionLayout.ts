@@ -11,13 +11,16 @@ interface MissionLayout {
   paddingVertical: number;
 }
 
+/** The least that holds the full-size layout with a note, between the phone's own bars. */
+const ROOMY = { width: 360, height: 720 };
 /** On a tablet a mission keeps about this size, in the middle of the screen. */
 const LARGEST = { width: 480, height: 820 };
 
 export function useMissionLayout(): MissionLayout {
-  const { width, height, isTablet, isCompact, gutter } = useLayoutSize();
+  const { width, height, isTablet, gutter } = useLayoutSize();
   const { space } = useTheme();
   const sideways = width > height && !isTablet;
+  const isCompact = width < ROOMY.width || height < ROOMY.height;
   const gap = isCompact ? space.sm : space.md;
   const paddingHorizontal = sideways ? gutter : Math.max(gutter, (width - LARGEST.width) / 2);
   return {

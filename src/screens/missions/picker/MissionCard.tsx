@@ -27,7 +27,7 @@ export function MissionCard({ mission, chosen, upright, onPress, style }: Props)
   const settings = describeMission(mission, t);
   return (
     <Body
-      aria-label={`${name}. ${chosen ? t('missions.picker.chosen', { settings }) : blurb}`}
+      aria-label={`${name}. ${blurb} ${chosen ? t('missions.picker.chosen', { settings }) : ''}`.trim()}
       onPress={onPress}
       style={style}
       $chosen={chosen}
