@@ -293,7 +293,7 @@ describe('Battle', () => {
       expect.objectContaining({ speciesId: 'kindlepip', level: 1, xp: 20 }),
     );
     expect(screen.getAllByText('Kindlepip')[0]).toBeOnTheScreen();
-    expect(screen.getByText(/^20 \D+ 100 xp/i)).toBeOnTheScreen();
+    expect(screen.getByText('20 / 100 xp')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^First wake.*Unlocked/i)).toBeOnTheScreen();
   });
 
@@ -368,7 +368,9 @@ describe('the picker', () => {
     await app.perform(() => press('Preview'));
     expect(app.phone.motion.promptCount()).toBe(1);
     expect(app.phone.motion.watcherCount()).toBe(1);
+    expect(app.phone.handset.isKeptAwake()).toBe(true);
     await app.perform(() => press('Leave preview'));
+    expect(app.phone.handset.isKeptAwake()).toBe(false);
     expect(app.phone.motion.watcherCount()).toBe(0);
     expect(screen.getByRole('button', { name: 'Use this mission' })).toBeOnTheScreen();
   });

@@ -16,7 +16,7 @@ import type { Mission } from '../../domain/missions/types';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSelector } from '../../hooks/useSelector';
-import { MissionCard } from './picker/MissionCard';
+import { MissionChoice } from './picker/MissionChoice';
 import { MissionPreview } from './picker/MissionPreview';
 import { MissionSettings } from './picker/MissionSettings';
 
@@ -46,7 +46,7 @@ export function MissionPicker({ value, onChange, onClose }: Props): ReactElement
               const chosen = type === value.type;
               const mission = chosen ? value : defaultMission(type);
               return (
-                <MissionCard
+                <MissionChoice
                   key={type}
                   mission={mission}
                   chosen={chosen}

@@ -19,7 +19,7 @@ interface Props extends Pick<ViewProps, 'style'> {
   onPress: () => void;
 }
 
-export function MissionCard({ mission, chosen, upright, onPress, style }: Props): ReactElement {
+export function MissionChoice({ mission, chosen, upright, onPress, style }: Props): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayoutSize();
   const name = t(`missions.names.${mission.type}`);
