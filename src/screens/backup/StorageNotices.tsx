@@ -6,22 +6,8 @@ import { Banner } from '../../components/common/Banner';
 import { useFormat } from '../../hooks/useFormat';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSelector } from '../../hooks/useSelector';
-import type { Copy } from '../../i18n/copy';
-import type { ReadFault, ReadFaults } from '../../services/types/Vault';
-
-/** What the sleeper knows each collection as. */
-const PARTS: Record<keyof ReadFaults, keyof Copy['storage']['parts']> = {
-  alarms: 'alarms',
-  rings: 'alarms',
-  sounds: 'sounds',
-  sessions: 'reports',
-  archive: 'reports',
-  outcomes: 'progress',
-  tally: 'progress',
-  creatures: 'progress',
-  achievements: 'progress',
-  preferences: 'settings',
-};
+import type { ReadFault } from '../../services/types/Vault';
+import { partOf } from './logic/parts';
 
 export function StorageNotices(): ReactElement {
   const { t } = useTranslation();
@@ -31,11 +17,11 @@ export function StorageNotices(): ReactElement {
   const unsaved = useSelector((state) => state.storage.unsaved);
 
   function partsThatAre(fault: ReadFault): { parts: string } | null {
-    const names = (Object.keys(PARTS) as (keyof ReadFaults)[]).filter(
-      (name) => faults[name] === fault,
+    const parts = Object.entries(faults).flatMap(
+      ([name, each]) => (each === fault && partOf(name)) || [],
     );
-    const parts = new Set(names.map((name) => t(`storage.parts.${PARTS[name]}`)));
-    return parts.size > 0 ? { parts: format.list([...parts]) } : null;
+    const words = [...new Set(parts)].map((part) => t(`storage.parts.${part}`));
+    return words.length > 0 ? { parts: format.list(words) } : null;
   }
 
   const unreadable = partsThatAre('unreadable');

@@ -59,7 +59,7 @@ export const membersOf = <Union extends string>(members: Record<Union, true>): U
 // Years outside this range are damage, and would overflow the calendar's arithmetic.
 const YEARS: Bounds = { min: Date.UTC(1000, 0), max: Date.UTC(3000, 0) - 1 };
 const DATE = /^[12]\d{3}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
-const TIME_WITH_OFFSET = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d:\d\d)$/;
+const TIME_WITH_OFFSET = /^(\d{4}-\d\d-\d\d)[T ]([\d:.]+)(?:Z|([+-]\d\d):?(\d\d))$/;
 
 export const localDate = plain<LocalDate>(
   'a date',
@@ -70,8 +70,9 @@ export const epochTime = whole<Instant>(YEARS);
 
 export const isoTime: Codec<Instant> = {
   read(stored) {
-    const iso = text.read(stored);
-    return epochTime.read(TIME_WITH_OFFSET.test(iso) ? Date.parse(iso) : NaN);
+    const [, date, time, hours = '+00', minutes = '00'] =
+      TIME_WITH_OFFSET.exec(text.read(stored)) ?? expected('an ISO 8601 time with its offset');
+    return epochTime.read(Date.parse(`${date}T${time}${hours}:${minutes}`));
   },
   write: (at) => new Date(at).toISOString(),
 };

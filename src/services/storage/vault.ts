@@ -24,7 +24,12 @@ const withoutBlanks = <Value>(entries: [string, Value | undefined][]): Record<st
 export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>): Vault {
   const shelf = createShelf(keyValues);
   let archive = createArchive(shelf);
-  const collections = createCollections(shelf);
+  /** Stands in for the shelf right after a replacement, so that no read can then fail. */
+  let justWritten: Contents | null = null;
+  const collections = createCollections({
+    ...shelf,
+    get: async (name) => (justWritten ? (justWritten.get(name) ?? null) : shelf.get(name)),
+  });
   const allNames = Object.keys(collections) as CollectionName[];
 
   let lastTurn: Promise<unknown> = Promise.resolve();
@@ -50,9 +55,11 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
     };
   }
 
-  async function startOver(): Promise<void> {
+  async function startOver(contents: Contents): Promise<void> {
     archive = createArchive(shelf);
+    justWritten = contents;
     await read(allNames);
+    justWritten = null;
   }
 
   const rewrite = <Name extends CollectionName>(name: Name): Promise<void> =>
@@ -79,13 +86,14 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
     save: (data) => inTurn(() => saveInOrder(data, collections)),
     replaceAll: (data, archived) =>
       inTurn(async () => {
-        await shelf.replace(await contentsOf(data, archived));
-        await startOver();
+        const contents = await contentsOf(data, archived);
+        await shelf.replace(contents);
+        await startOver(contents);
       }),
     eraseAll: () =>
       inTurn(async () => {
         await shelf.erase();
-        await startOver();
+        await startOver(new Map());
       }),
   };
 }

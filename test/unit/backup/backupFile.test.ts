@@ -32,6 +32,7 @@ it.each([
   ['a byte-order mark', `\ufeff${text}`],
   ['tabs and CRLF', `${JSON.stringify(stored, null, '\t')}\n`.replaceAll('\n', '\r\n')],
   ['sorted keys', JSON.stringify(stored, sortedKeys, 4)],
+  ['times spelled otherwise', text.replace(/T([\d:.]{12})Z/g, ' $1+0000')],
   ['a legacy encoding', Buffer.from(text, 'latin1').toString()],
 ])('a backup saved again with %s restores the same', async (_, variant) => {
   const target = await launched();
@@ -71,6 +72,10 @@ describe('a file is refused, with nothing changed and no copy left,', () => {
     phone.documents.offer(text, LIMIT);
     expect(await pickBackup(runtime)).toEqual(refusal('unreadable'));
     expect(phone.documents.leftoverCopyCount()).toBe(0);
+  });
+
+  it('naming the section that is damaged', () => {
+    expect(readBackup(withSound({ base64: '?' }))).toMatchObject({ error: { field: 'sounds' } });
   });
 
   it('wherever it is cut', () => {

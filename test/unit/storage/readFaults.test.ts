@@ -107,3 +107,11 @@ it.each([
     expect(await vault.reread()).toEqual({ data: { [name]: stored[name] }, faults: {} });
   },
 );
+
+it('a key that could not be read is writable again once everything is erased', async () => {
+  const phone = phoneHolding({ alarms: 'too large to read' });
+  phone.keyValues.reads.failWhen((key) => key === 'morrowkin.alarms');
+  const { vault, data } = await openVault(phone);
+  await vault.eraseAll();
+  expect(await vault.save({ ...data, alarms })).toBe(true);
+});

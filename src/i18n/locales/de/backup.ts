@@ -2,8 +2,7 @@ import type { Copy } from '../../copy';
 
 export const backup: Copy['backup'] = {
   heading: 'Deine Daten',
-  footnote:
-    'Morrowkin speichert alles nur auf diesem Gerät. Sichere es, bevor du auf ein neues umziehst.',
+  footnote: 'Neues Handy? Hier sichern, dort wiederherstellen.',
   understood: 'OK',
   waiting: 'Ein Wecker schlummert. Wiederherstellen und Löschen geht erst nach seiner Mission.',
   unexpected: 'Etwas ist schiefgelaufen. Starte die App neu und versuche es erneut.',
@@ -23,8 +22,8 @@ export const backup: Copy['backup'] = {
   restore: {
     label: 'Wiederherstellen',
     detail: 'Aus einer Sicherung',
-    title: 'Diese Sicherung laden?',
-    message: 'Sie stammt vom {{date}}, {{time}}, und enthält neben deinen Einstellungen:',
+    title: 'Sicherung laden?',
+    message: 'Stand: {{date}}, {{time}}. Sie enthält deine Einstellungen sowie:',
     holds: {
       alarms: 'Wecker',
       reports: 'Berichte',
@@ -32,7 +31,7 @@ export const backup: Copy['backup'] = {
       creatures: 'Wesen',
       achievements: 'Erfolge',
     },
-    warning: 'Sie ersetzt alles, was jetzt in Morrowkin ist.',
+    warning: 'Sie ersetzt alle jetzigen Daten.',
     confirm: 'Ersetzen und laden',
     done: 'Sicherung geladen',
     failed: 'Diese Datei lässt sich nicht laden',
@@ -47,6 +46,8 @@ export const backup: Copy['backup'] = {
         'Die Sicherung ist unvollständig oder unlesbar. Kopiere sie noch einmal oder wähle eine ältere.',
       damaged:
         'Ein Teil der Sicherung ist beschädigt. Kopiere sie noch einmal oder wähle eine ältere.',
+      damagedPart:
+        'Der Teil der Sicherung, der {{part}} enthält, ist beschädigt. Kopiere sie noch einmal oder wähle eine ältere.',
       newer:
         'Die Sicherung stammt aus einer neueren Version von Morrowkin. Aktualisiere die App und versuche es erneut.',
       tooLarge:

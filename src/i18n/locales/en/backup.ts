@@ -1,6 +1,6 @@
 export const backup = {
   heading: 'Your data',
-  footnote: 'Morrowkin keeps everything on this device. Back it up before you move to a new one.',
+  footnote: 'Moving to a new phone? Back up here, then restore there.',
   understood: 'OK',
   waiting: 'An alarm is snoozed. Finish its mission before you restore or delete.',
   unexpected: 'Something went wrong. Reopen the app and try again.',
@@ -41,6 +41,8 @@ export const backup = {
         'It isn’t a Morrowkin backup. Look for a file whose name starts with “morrowkin-backup”.',
       cutShort: 'The backup is cut short or garbled. Copy it again, or pick an earlier one.',
       damaged: 'Part of the backup is damaged. Copy it again, or pick an earlier one.',
+      damagedPart:
+        'The backup is damaged where it holds your {{part}}. Copy it again, or pick an earlier one.',
       newer: 'A newer version of Morrowkin made this backup. Update the app, then try again.',
       tooLarge: 'The file is over {{megabytes}} MB, which is larger than any Morrowkin backup.',
       unreadable: 'The file couldn’t be opened. Save a copy on this device and pick that one.',

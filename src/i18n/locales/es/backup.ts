@@ -2,7 +2,7 @@ import type { Copy } from '../../copy';
 
 export const backup: Copy['backup'] = {
   heading: 'Tus datos',
-  footnote: 'Morrowkin lo guarda todo en este dispositivo. Haz una copia antes de cambiar a otro.',
+  footnote: '¿Cambias de teléfono? Haz una copia aquí y restáurala allí.',
   understood: 'Entendido',
   waiting: 'Hay una alarma pospuesta. Termina su misión antes de restaurar o eliminar.',
   unexpected: 'Algo salió mal. Vuelve a abrir la app e inténtalo otra vez.',
@@ -44,6 +44,8 @@ export const backup: Copy['backup'] = {
       cutShort:
         'La copia está incompleta o es ilegible. Vuelve a transferirla o elige una anterior.',
       damaged: 'Parte de la copia está dañada. Vuelve a transferirla o elige una anterior.',
+      damagedPart:
+        'La parte de la copia que contiene {{part}} está dañada. Vuelve a transferirla o elige una anterior.',
       newer:
         'La copia es de una versión más reciente de Morrowkin. Actualiza la app y vuelve a intentarlo.',
       tooLarge: 'El archivo supera los {{megabytes}} MB, más que cualquier copia de Morrowkin.',

@@ -6,6 +6,7 @@ import { useShowToast } from '../../../hooks/useShowToast';
 import type { Backup } from '../../../services/storage/backup/backupFile';
 import { MAX_BACKUP_MEGABYTES } from '../../../services/storage/backup/limit';
 import type { Problem } from '../components/ProblemSheet';
+import { partOf } from '../logic/parts';
 
 type FileTask = 'save' | 'restore' | 'export';
 
@@ -43,9 +44,13 @@ export function useFileTasks(): FileTasks {
       const { pickBackup } = await import('../../../application/usecases/pickBackup');
       const result = await pickBackup(runtime);
       if (result.ok) return setPickedBackup(result.value);
-      const { code } = result.error;
+      const { code, field } = result.error;
       if (code === 'cancelled') return;
-      return `${t(`backup.restore.flaws.${code}`, LIMIT)} ${t('backup.restore.unchanged')}`;
+      const part = partOf(field);
+      const cause = part
+        ? t('backup.restore.flaws.damagedPart', { part: t(`storage.parts.${part}`) })
+        : t(`backup.restore.flaws.${code}`, LIMIT);
+      return `${cause} ${t('backup.restore.unchanged')}`;
     },
     async export() {
       const { exportReports } = await import('../../../application/usecases/exportReports');

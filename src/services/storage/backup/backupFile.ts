@@ -9,7 +9,17 @@ import type { Sound } from '../../../domain/sounds/types';
 import type { Instant } from '../../../domain/time/types';
 import type { WakeSession } from '../../../domain/wake/types';
 import { reportTable } from '../archivePage';
-import { expected, isObject, isoTime, listOf, objectOf, plain, tidied, type Codec } from '../codec';
+import {
+  expected,
+  isObject,
+  isoTime,
+  listOf,
+  objectOf,
+  plain,
+  tidied,
+  type Codec,
+  type Fields,
+} from '../codec';
 import { alarmShape, preferencesShape, soundFields } from '../shapes/alarms';
 import {
   achievementShape,
@@ -68,7 +78,7 @@ const entities = <Entity extends { id: string }>(
       : expected('each id once'),
   );
 
-const backupShape = objectOf<Backup>({
+const SECTIONS: Fields<Backup> = {
   createdAt: isoTime,
   preferences: preferencesShape,
   alarms: tidied(entities(listOf(alarmShape)), (alarms) =>
@@ -80,7 +90,18 @@ const backupShape = objectOf<Backup>({
   outcomes: entities(listOf(outcomeShape)),
   reports: entities(reportTable),
   sounds: entities(listOf(objectOf<PackedSound>({ ...soundFields, extension, base64 }))),
-});
+};
+
+const backupShape = objectOf(SECTIONS);
+
+function isReadable(section: Pick<Codec<unknown>, 'read'>, stored: unknown): boolean {
+  try {
+    section.read(stored);
+    return true;
+  } catch {
+    return false;
+  }
+}
 
 /** Plain ASCII reads the same in whichever 8-bit encoding an editor saves it. */
 const asAscii = (json: string): string =>
@@ -115,6 +136,7 @@ function decode(stored: unknown): Result<Backup, BackupFlaw> {
   try {
     return accept(backupShape.read(stored));
   } catch {
-    return refuse('damaged');
+    const broken = Object.entries(SECTIONS).find(([name, each]) => !isReadable(each, stored[name]));
+    return refuse('damaged', broken?.[0]);
   }
 }
