@@ -27,7 +27,7 @@ const MIDDLE_HILLS = '#4F2917';
 
 const SUN = put(sun(), [60, 60, 1.45]);
 const HALO = finished([60, 47, 35].map((radius) => patch(oval(60, 60, radius), BUTTER.lit, 0.09)));
-const LEFT_SKY = finished([sparkles([22, 22, 0.6], [52, 10, 0.4]), put(cloud(), [14, 52, 0.5])]);
+const LEFT_SKY = finished([sparkles([22, 22, 0.6], [52, 10, 0.4]), put(cloud(), [20, 46, 0.46])]);
 const RIGHT_SKY = finished([sparkles([84, 12, 0.5], [112, 50, 0.4]), put(cloud(), [102, 27, 0.4])]);
 
 /** The sun comes up behind hills. The nearest is the color of the page, and runs on into it. */

@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
+import { alarmsDueSoon } from '../../application/selectors/alarms';
 import { selectLeadCreature } from '../../application/selectors/progress';
 import { HoppingCreature } from '../../art/HoppingCreature';
 import { Sunrise } from '../../art/Sunrise';
@@ -14,7 +15,7 @@ import type { WakeSession } from '../../domain/wake/types';
 import { announce } from '../../hooks/announce';
 import { useFormat } from '../../hooks/useFormat';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useDispatch } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useSelector } from '../../hooks/useSelector';
 import { RecheckNotice } from './components/RecheckNotice';
 import { SkipOffer } from './components/SkipOffer';
@@ -28,10 +29,14 @@ interface Props {
 export function GoodMorningScreen({ session }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const dispatch = useDispatch();
+  const { store, services } = useRuntime();
   const insets = useSafeAreaInsets();
   const { width, height, gutter, isCompact } = useLayoutSize();
   const lead = useSelector(selectLeadCreature);
+  // Read once, so that skipping them moves nothing under the sleeper's thumb.
+  const [hadAlarmsDue] = useState(
+    () => alarmsDueSoon(store.getState(), services.clock.now()).length > 0,
+  );
 
   const { reward, snoozeCount } = session;
   const time = format.clockAt(upAt(session) ?? session.rangAt);
@@ -50,7 +55,7 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
 
   // The streak has its tile. On a morning with no other news, the sunrise takes the room.
   const news = reward && { ...reward, streak: null };
-  const hasNews = news !== null && hasRewardRows(news);
+  const hasNews = hadAlarmsDue || (news !== null && hasRewardRows(news));
   const sceneHeight = Math.round(Math.min(height * (hasNews ? 0.28 : 0.36), width * 0.72));
   const headroom = insets.top + (hasNews || isCompact ? 0 : Math.round(height * 0.08));
   const sides = { paddingLeft: insets.left + gutter, paddingRight: insets.right + gutter };
@@ -77,9 +82,9 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
                 {t('greeting.upAt', { time })}
               </Text>
             </View>
+            <SkipOffer />
             <NumberTiles tiles={tiles} />
             <RecheckNotice />
-            <SkipOffer />
             {news && <RewardList reward={news} />}
           </Column>
         </View>
@@ -90,7 +95,7 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
           <Button
             size={isCompact ? 'regular' : 'large'}
             label={t('greeting.seeReport')}
-            onPress={() => dispatch({ type: 'wake/leaveGreeting' })}
+            onPress={() => store.dispatch({ type: 'wake/leaveGreeting' })}
           />
         </Column>
       </Footer>

@@ -25,7 +25,7 @@ export const greeting: Copy['greeting'] = {
     newLevel: 'Level {{level}} erreicht',
     newForm: 'Neue Gestalt auf Level {{level}}',
     discovery: 'Neues Wesen',
-    joined: '{{name}} schließt sich dir an',
+    joined: '{{name}} ist jetzt dabei',
     achievement: 'Erfolg',
   },
 };

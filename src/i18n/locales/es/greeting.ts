@@ -3,12 +3,12 @@ import type { Copy } from '../../copy';
 export const greeting: Copy['greeting'] = {
   title: 'Buenos días',
   napTitle: 'Hola de nuevo',
-  upAt: 'En pie: {{time}}',
+  upAt: '{{time}} · Ya estás en pie',
   missionTime: 'Misión',
   snoozes: 'Pospuesta',
   seeReport: 'Ver informe',
   recheck: {
-    title: '«¿Sigues en pie?»: {{time}}',
+    title: '{{time}} · «¿Sigues en pie?»',
     detail: 'Responde en un minuto o la alarma volverá a sonar.',
   },
   dueSoon: {

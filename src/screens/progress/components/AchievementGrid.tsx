@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { useSelector } from '../../../hooks/useSelector';
 import { AchievementDetail } from './AchievementDetail';
 import { AchievementTile } from './AchievementTile';
+import { Section } from './Section';
 import { TileGrid } from './TileGrid';
 
 export function AchievementGrid(): ReactElement {
@@ -19,11 +20,16 @@ export function AchievementGrid(): ReactElement {
 
   return (
     <>
-      <TileGrid heading={t('progress.achievements')} doneCount={unlocked.length}>
-        {[...unlocked, ...locked].map((achievement) => (
-          <AchievementTile key={achievement.id} achievement={achievement} onPress={setOpened} />
-        ))}
-      </TileGrid>
+      <Section
+        heading={t('progress.achievements')}
+        aside={t('progress.share', { done: unlocked.length, total: achievements.length })}
+      >
+        <TileGrid>
+          {[...unlocked, ...locked].map((achievement) => (
+            <AchievementTile key={achievement.id} achievement={achievement} onPress={setOpened} />
+          ))}
+        </TileGrid>
+      </Section>
       <Sheet
         open={opened !== null}
         onClose={() => setOpened(null)}

@@ -1,42 +1,30 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { TappableCard } from '../../../components/common/Card';
 import { clamp } from '../../../domain/bounds';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { Section } from './Section';
 
 interface Props {
-  heading: string;
-  /** How many of the tiles are collected. */
-  doneCount: number;
+  minTileWidth?: number;
   children: readonly ReactElement[];
 }
 
-const MIN_TILE_WIDTH = 90;
-
 /** As many columns as leave each tile room for a long word at the sleeper's text size. */
-export function TileGrid({ heading, doneCount, children }: Props): ReactElement {
-  const { t } = useTranslation();
+export function TileGrid({ minTileWidth = 90, children }: Props): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { width, gutter, isTablet } = useLayoutSize();
-  const fitting = Math.floor((width - 2 * gutter) / (MIN_TILE_WIDTH * fontScale));
+  const fitting = Math.floor((width - 2 * gutter) / (minTileWidth * fontScale));
   const columns = clamp(fitting, { min: 1, max: isTablet ? 6 : 3 });
 
   return (
-    <Section
-      heading={heading}
-      aside={t('progress.share', { done: doneCount, total: children.length })}
-    >
-      <Cells>
-        {children.map((tile) => (
-          <Cell key={tile.key} $percent={Math.floor(10_000 / columns) / 100}>
-            {tile}
-          </Cell>
-        ))}
-      </Cells>
-    </Section>
+    <Cells>
+      {children.map((tile) => (
+        <Cell key={tile.key} $percent={Math.floor(10_000 / columns) / 100}>
+          {tile}
+        </Cell>
+      ))}
+    </Cells>
   );
 }
 
@@ -44,7 +32,7 @@ export const GridTile = styled(TappableCard)`
   flex-grow: 1;
   align-items: center;
   gap: ${({ theme }) => theme.space.xs}px;
-  padding: 10px 2px;
+  padding: 10px ${({ theme }) => theme.space.xs}px;
 `;
 
 const Cells = styled.View`
