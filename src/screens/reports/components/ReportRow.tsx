@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+import { TappableCard } from '../../../components/common/Card';
+import { Text } from '../../../components/common/Text';
+import { missionDurationMs, missionTypeOf } from '../../../domain/reports/report';
+import { wallTimeAtOffset, weekdayOf } from '../../../domain/time/calendar';
+import type { WakeSession } from '../../../domain/wake/types';
+import { useFormat } from '../../../hooks/useFormat';
+import { ringTitle } from '../../../i18n/ringTitle';
+import { marksOf } from '../logic/marks';
+import { ReportMarks } from './ReportMarks';
+
+interface Props {
+  report: WakeSession;
+  selected?: boolean;
+  onOpen: (sessionId: string) => void;
+  /** Offered to screen readers, which cannot swipe. */
+  onDelete?: () => void;
+}
+
+export function ReportRow({ report, selected = false, onOpen, onDelete }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { date, snoozeCount } = report;
+  const title = ringTitle(report, t);
+  const time = format.clock(wallTimeAtOffset(report.scheduledFor, report.utcOffsetMinutes));
+  const mission = t(`missions.names.${missionTypeOf(report)}`);
+  const durationMs = missionDurationMs(report);
+  const marks = marksOf(report);
+  const spoken = [
+    format.date(date, 'long'),
+    time,
+    title,
+    ...marks.map((mark) => t(`reports.marks.${mark}`)),
+    mission,
+    durationMs !== null && format.span(durationMs),
+    snoozeCount > 0 && t('reports.snoozes', { count: snoozeCount }),
+  ];
+
+  return (
+    <Row
+      testID="report-row"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      accessibilityActions={onDelete && [{ name: 'delete', label: t('reports.delete') }]}
+      onAccessibilityAction={onDelete}
+      onPress={() => onOpen(report.id)}
+      $selected={selected}
+    >
+      <Day>
+        <Text variant="tiny" tone="accent">
+          {format.weekday(weekdayOf(date), 'short')}
+        </Text>
+        <Text variant="headline" weight="bold" tabular>
+          {Number(date.slice(-2))}
+        </Text>
+      </Day>
+      <Words>
+        <Text variant="label" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" tone="quiet">
+          {`${time} · ${mission}`}
+        </Text>
+      </Words>
+      <Result>
+        {durationMs !== null && (
+          <Text variant="headline" tabular>
+            {format.stopwatch(durationMs)}
+          </Text>
+        )}
+        {marks.length > 0 && <ReportMarks report={report} />}
+      </Result>
+    </Row>
+  );
+}
+
+const Row = styled(TappableCard)<{ $selected: boolean }>`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 12px ${({ theme }) => theme.space.md}px 12px 12px;
+  border-color: ${({ theme, $selected }) => ($selected ? theme.colors.control : theme.colors.cardBorder)};
+`;
+
+const Day = styled.View`
+  min-width: 48px;
+  min-height: 48px;
+  align-items: center;
+  justify-content: center;
+  padding: ${({ theme }) => theme.space.xs}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme }) => theme.colors.well};
+`;
+
+const Words = styled.View`
+  flex: 1;
+  gap: 2px;
+`;
+
+const Result = styled.View`
+  max-width: 40%;
+  align-items: flex-end;
+  gap: 2px;
+`;
