@@ -6,6 +6,8 @@ import { openPlayer } from './audioPlayer';
 
 const CHECK_EVERY_MS = 500;
 const STUCK_AFTER_MS = 5000;
+/** A browser or a development build downloads a bundled sound, and starting over only delays it. */
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 /**
  * Plays a sound and keeps watch on its position. Events are not enough: iOS sends none when a file
@@ -13,6 +15,7 @@ const STUCK_AFTER_MS = 5000;
  */
 export function startPlayback(source: SoundSource, options: PlayOptions): Playback {
   const { player, close } = openPlayer(source, onStatus);
+  let downloading = 'bundledId' in source && (Platform.OS === 'web' || __DEV__);
   let position = 0;
   let stillForMs = 0;
 
@@ -45,7 +48,9 @@ export function startPlayback(source: SoundSource, options: PlayOptions): Playba
     const { currentTime } = player;
     stillForMs = currentTime !== position || awaitsFocus() ? 0 : stillForMs + CHECK_EVERY_MS;
     position = currentTime;
-    if (stillForMs >= STUCK_AFTER_MS) finish(options.onFailure);
+    downloading &&= position === 0;
+    if (stillForMs >= (downloading ? DOWNLOAD_TIMEOUT_MS : STUCK_AFTER_MS))
+      finish(options.onFailure);
     else if (options.loop) resume();
     else if (position > 0 && !player.playing) finish(options.onEnd);
   }

@@ -23,6 +23,7 @@ async function startOn(system: standIn.System) {
       page.removeEventListener(type, run),
     );
   }
+  vi.stubGlobal('__DEV__', false);
   vi.resetModules();
   vi.doMock('expo-audio', () => standIn);
   vi.doMock('react-native', () => ({ Platform: { OS: system } }));
@@ -144,6 +145,14 @@ it('waits out a block on autoplay, and plays during the first touch', async () =
   page.dispatchEvent(new Event('click'));
   expect(audio.heard()).toEqual([0.6]);
   expect(ring.onFailure).not.toHaveBeenCalled();
+});
+
+it('waits for a bundled sound that a slow server is still sending', async () => {
+  await startOn('web');
+  audio.loadMs = 20_000;
+  play({ bundledId: 'klaxon' });
+  await pass(20_000);
+  expect(audio.heard()).toEqual([0.6]);
 });
 
 it('gets past the silent switch even if iOS refuses the audio mode at first', async () => {

@@ -13,6 +13,7 @@ export const audio = {
   system: 'android' as System,
   /** Lengths in seconds by URI, 0 for one that is unknown. Any other URI fails to load. */
   files: new Map<string, number | 'neverLoads'>(),
+  loadMs: LOAD_MS,
   /** A call holds the audio focus, or the browser blocks autoplay. */
   refusing: false,
   mode: {} as Record<string, unknown>,
@@ -24,6 +25,7 @@ export const audio = {
   reset(system: System) {
     Object.assign(audio, {
       system,
+      loadMs: LOAD_MS,
       refusing: false,
       mode: {},
       modeFailures: 0,
@@ -51,7 +53,10 @@ class StandInPlayer {
   private timers: ReturnType<typeof setTimeout>[];
 
   constructor(readonly source: Source) {
-    this.timers = [setTimeout(() => this.load(), LOAD_MS), setInterval(() => this.tick(), TICK_MS)];
+    this.timers = [
+      setTimeout(() => this.load(), audio.loadMs),
+      setInterval(() => this.tick(), TICK_MS),
+    ];
   }
 
   get moving() {

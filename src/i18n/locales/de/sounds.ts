@@ -31,7 +31,7 @@ export const sounds: Copy['sounds'] = {
   import: 'Importieren',
   importHint: 'MP3, M4A, AAC, WAV, FLAC oder Ogg, bis {{megabytes}} MB und {{minutes}} Minuten',
   invitation: 'Wach mit einem Lied oder einer Stimme auf',
-  added: '„{{name}}“ importiert',
+  added: 'Ton importiert',
   refusals: {
     tooLarge: '„{{name}}“ ist größer als {{megabytes}} MB. Wähle eine kleinere Datei.',
     tooLong: '„{{name}}“ ist länger als {{minutes}} Minuten. Wähle eine kürzere Datei.',
@@ -59,6 +59,6 @@ export const sounds: Copy['sounds'] = {
     body: '„{{name}}“ wird aus Morrowkin entfernt. Deine Originaldatei bleibt, wo sie ist.',
     inUse_one: 'Dieser Wecker klingelt dann mit {{fallback}}:',
     inUse_other: 'Diese {{count}} Wecker klingeln dann mit {{fallback}}:',
-    done: '„{{name}}“ gelöscht',
+    done: 'Ton gelöscht',
   },
 };

@@ -28,7 +28,7 @@ export const sounds = {
   import: 'Import',
   importHint: 'MP3, M4A, AAC, WAV, FLAC or Ogg, up to {{megabytes}} MB and {{minutes}} minutes',
   invitation: 'Wake up to a song or a voice',
-  added: '“{{name}}” imported',
+  added: 'Sound imported',
   refusals: {
     tooLarge: '“{{name}}” is larger than {{megabytes}} MB. Choose a smaller file.',
     tooLong: '“{{name}}” is longer than {{minutes}} minutes. Choose a shorter one.',
@@ -53,9 +53,9 @@ export const sounds = {
   },
   deletion: {
     title: 'Delete this sound?',
-    body: '“{{name}}” is removed from Morrowkin. Your original file stays where it is.',
+    body: '“{{name}}” will be removed from Morrowkin. Your original file stays where it is.',
     inUse_one: 'This alarm will ring with {{fallback}} instead:',
     inUse_other: 'These {{count}} alarms will ring with {{fallback}} instead:',
-    done: '“{{name}}” deleted',
+    done: 'Sound deleted',
   },
 } as const;

@@ -30,7 +30,7 @@ export const sounds: Copy['sounds'] = {
   import: 'Importar',
   importHint: 'MP3, M4A, AAC, WAV, FLAC u Ogg, de hasta {{megabytes}} MB y {{minutes}} minutos',
   invitation: 'Despierta con una canción o una voz',
-  added: 'Se importó «{{name}}»',
+  added: 'Sonido importado',
   refusals: {
     tooLarge: '«{{name}}» ocupa más de {{megabytes}} MB. Elige un archivo más pequeño.',
     tooLong: '«{{name}}» dura más de {{minutes}} minutos. Elige uno más corto.',
@@ -55,9 +55,9 @@ export const sounds: Copy['sounds'] = {
   },
   deletion: {
     title: '¿Eliminar este sonido?',
-    body: '«{{name}}» se elimina de Morrowkin. Tu archivo original se queda donde está.',
+    body: '«{{name}}» se eliminará de Morrowkin. Tu archivo original se queda donde está.',
     inUse_one: 'Esta alarma pasará a sonar con {{fallback}}:',
     inUse_other: 'Estas {{count}} alarmas pasarán a sonar con {{fallback}}:',
-    done: 'Se eliminó «{{name}}»',
+    done: 'Sonido eliminado',
   },
 };

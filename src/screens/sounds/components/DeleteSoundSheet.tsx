@@ -33,7 +33,7 @@ export function DeleteSoundSheet({ sound, open, onKeep, onDeleted }: Props): Rea
   function confirm(): void {
     void deleteSound(runtime, sound.id);
     onDeleted();
-    showToast({ message: t('sounds.deletion.done', { name: sound.name }) });
+    showToast({ message: t('sounds.deletion.done') });
   }
 
   return (

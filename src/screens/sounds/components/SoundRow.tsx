@@ -8,6 +8,8 @@ import { Tappable } from '../../../components/common/Tappable';
 import { Text } from '../../../components/common/Text';
 import { SECOND } from '../../../domain/time/units';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { faded, type Theme } from '../../../theme/theme';
 import { SoundDisc } from './SoundDisc';
 import { UrgencyBars } from './UrgencyBars';
 
@@ -32,6 +34,7 @@ export function SoundRow(props: Props): ReactElement {
     props;
   const { t } = useTranslation();
   const format = useFormat();
+  const { largeText } = useLayoutSize();
   const lengthMs = Math.max(1, Math.round(seconds)) * SECOND;
   const moods = mood ? [mood.label] : [];
 
@@ -39,6 +42,7 @@ export function SoundRow(props: Props): ReactElement {
     <Row testID="sound-row">
       <Line $selected={selected}>
         <Choice
+          $ownLine={largeText}
           role="radio"
           aria-checked={selected}
           aria-label={[name, ...moods, format.span(lengthMs)].join(', ')}
@@ -78,20 +82,25 @@ export function SoundRow(props: Props): ReactElement {
   );
 }
 
+const highlight = ({ mode, colors }: Theme): string =>
+  mode === 'day' ? colors.field : faded(colors.control, 0.14);
+
 const Row = styled.View`
   padding: ${({ theme }) => theme.space.xs}px;
 `;
 
 const Line = styled.View<{ $selected: boolean }>`
-  flex-direction: row;
+  flex-flow: row wrap;
   align-items: center;
+  justify-content: flex-end;
   padding-right: ${({ theme }) => theme.space.sm}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
-  background-color: ${({ theme, $selected }) => ($selected ? theme.colors.field : 'transparent')};
+  background-color: ${({ theme, $selected }) => ($selected ? highlight(theme) : 'transparent')};
 `;
 
-const Choice = styled(Tappable)`
+const Choice = styled(Tappable)<{ $ownLine: boolean }>`
   flex: 1;
+  min-width: ${({ $ownLine }) => ($ownLine ? 100 : 0)}%;
   flex-direction: row;
   align-items: center;
   gap: 12px;

@@ -35,7 +35,7 @@ export function useSoundImport(
     setStatus({ busy: false, refusal: result.ok ? null : result.error });
     if (!result.ok || !result.value) return;
     listener.current?.(result.value);
-    showToast({ message: t('sounds.added', { name: result.value.name }) });
+    showToast({ message: t('sounds.added') });
   }
 
   return { ...status, start };
