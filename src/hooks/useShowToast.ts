@@ -6,11 +6,11 @@ export interface ToastMessage {
   onUndo?: () => void;
 }
 
-type ShowToast = (toast: ToastMessage) => void;
+type ShowToast = (toast: ToastMessage | null) => void;
 
 export const ShowToastContext = createContext<ShowToast | null>(null);
 
-/** A new toast replaces the one on screen. */
+/** A new toast replaces the one on screen, and null removes it. */
 export function useShowToast(): ShowToast {
   const showToast = use(ShowToastContext);
   if (!showToast) throw new Error('useShowToast needs a Toaster above it');

@@ -113,8 +113,9 @@ function Errands({ container }: { container: NavigationContainerRef<StackRoutes>
   useWarmUp(SCREEN_WARM_UPS, !useIsCovered());
 
   useEffect(() => {
-    if (sessionId === null) return;
-    container.dispatch(openReport(sessionId));
+    const stack = container.getRootState();
+    if (sessionId === null || !stack) return;
+    container.dispatch(openReport(stack, sessionId));
     dispatch({ type: 'wake/reportShown' });
   }, [container, dispatch, sessionId]);
 

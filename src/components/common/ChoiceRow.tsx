@@ -14,7 +14,12 @@ interface Props {
 
 export function ChoiceRow({ label, detail, selected, onPress }: Props): ReactElement {
   return (
-    <Row role="radio" aria-checked={selected} onPress={onPress}>
+    <Row
+      role="radio"
+      aria-label={detail ? `${label}, ${detail}` : label}
+      aria-checked={selected}
+      onPress={onPress}
+    >
       <RowText label={label} detail={detail} />
       <Icon
         name={selected ? 'checkmark-circle' : 'ellipse-outline'}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useShowToast } from '../../hooks/useShowToast';
 import { deferred } from '../deferred';
 import { BackListener } from './BackListener';
 import { Layer } from './Layers';
@@ -14,6 +15,13 @@ export const preloadSheets = SheetSurface.preload;
 export function Sheet(props: SheetProps): ReactElement | null {
   const { open, onClose } = props;
   const { shown, arrival } = usePresence(props);
+  const showToast = useShowToast();
+
+  // An earlier toast would lie over the sheet's buttons.
+  useEffect(() => {
+    if (open) showToast(null);
+  }, [open, showToast]);
+
   return (
     shown && (
       <Layer open={open}>

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { mendPermission } from '../../../application/usecases/mendPermission';
 import { readStepAccess } from '../../../application/usecases/readStepAccess';
@@ -10,6 +10,7 @@ import { usePhoneReading } from '../../../hooks/usePhoneReading';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useSelector } from '../../../hooks/useSelector';
 import { useShowToast } from '../../../hooks/useShowToast';
+import { useTestRing } from '../hooks/useTestRing';
 
 const ICONS = { notifications: 'notifications-outline', motion: 'walk-outline' } as const;
 
@@ -21,6 +22,10 @@ export function PermissionsGroup(): ReactElement {
   const [motion, readMotionAgain] = usePhoneReading(
     useCallback(() => readStepAccess(runtime), [runtime]),
   );
+
+  // Starting a test alarm can bring up the system's prompt.
+  const testRingId = useTestRing()?.id;
+  useEffect(() => readMotionAgain(), [readMotionAgain, testRingId]);
 
   const row = (permission: keyof typeof ICONS, status: StepAccess | null): ReactElement => {
     const mendable = status === 'askable' || status === 'denied';
