@@ -4,6 +4,7 @@ export const alarms: Copy['alarms'] = {
   heading: 'Deine Wecker',
   dayAndTime: '{{day}}, {{time}}',
   ringsIn: 'Klingelt in {{span}}',
+  timeLeft: 'übrig',
   alreadyUp: 'Ich bin schon auf',
   backupAdvice: 'Stell für wichtige Tage einen zweiten Wecker',
   laterRingsOnly:
@@ -53,10 +54,11 @@ export const alarms: Copy['alarms'] = {
   },
   done: {
     deleted: 'Wecker gelöscht',
-    skipped: 'Das nächste Klingeln fällt aus',
+    skipped: 'Einmal ausgelassen',
     skippedAll: 'Jeder Wecker setzt einmal aus',
     paused: 'Pausiert',
     resumed: 'Fortgesetzt',
+    next: 'Nächstes Mal: {{when}}',
     saved: 'Wecker gespeichert',
   },
   refused: {
@@ -81,7 +83,6 @@ export const alarms: Copy['alarms'] = {
     title: 'Mach ein Nickerchen',
     message: 'Es klingelt einmal und zählt nicht für deine Serie.',
     unit: 'Min.',
-    option: '{{minutes}} Minuten, bis {{time}}',
     until: 'bis {{time}}',
   },
 };

@@ -13,7 +13,7 @@ export const editor: Copy['editor'] = {
   repeat: { heading: 'Wiederholen' },
   label: {
     heading: 'Name',
-    placeholder: 'Arbeit, Sport, früher Flug …',
+    placeholder: 'Optional',
     length: '{{length}}/{{limit}}',
   },
   mission: { heading: 'Mission' },

@@ -2,6 +2,7 @@ export const alarms = {
   heading: 'Your alarms',
   dayAndTime: '{{day}}, {{time}}',
   ringsIn: 'Rings in {{span}}',
+  timeLeft: 'left',
   alreadyUp: "I'm already up",
   backupAdvice: 'Keep a backup alarm for important mornings',
   laterRingsOnly: 'This changes later rings only. The snoozed alarm still needs its mission.',
@@ -50,10 +51,11 @@ export const alarms = {
   },
   done: {
     deleted: 'Alarm deleted',
-    skipped: 'Next ring skipped',
-    skippedAll: 'Next ring of every alarm skipped',
+    skipped: 'Ring skipped',
+    skippedAll: 'Every alarm skips one ring',
     paused: 'Paused',
     resumed: 'Resumed',
+    next: 'Next: {{when}}',
     saved: 'Alarm saved',
   },
   refused: {
@@ -77,7 +79,6 @@ export const alarms = {
     title: 'Take a nap',
     message: 'It rings once and stays out of your streak.',
     unit: 'min',
-    option: '{{minutes}} minutes, until {{time}}',
     until: 'until {{time}}',
   },
 } as const;

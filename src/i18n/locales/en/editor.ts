@@ -11,7 +11,7 @@ export const editor = {
   repeat: { heading: 'Repeat' },
   label: {
     heading: 'Label',
-    placeholder: 'Work, gym, early flight…',
+    placeholder: 'Optional',
     length: '{{length}}/{{limit}}',
   },
   mission: { heading: 'Mission' },

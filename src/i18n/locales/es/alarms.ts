@@ -4,6 +4,7 @@ export const alarms: Copy['alarms'] = {
   heading: 'Tus alarmas',
   dayAndTime: '{{day}}, {{time}}',
   ringsIn: 'Suena en {{span}}',
+  timeLeft: 'restantes',
   alreadyUp: 'Ya me levanté',
   backupAdvice: 'Ten una alarma de respaldo para los días importantes',
   laterRingsOnly: 'Solo cambia las próximas veces. La alarma pospuesta aún necesita su misión.',
@@ -56,6 +57,7 @@ export const alarms: Copy['alarms'] = {
     skippedAll: 'Todas se saltan la próxima vez',
     paused: 'En pausa',
     resumed: 'Vuelve a sonar como siempre',
+    next: 'Próxima: {{when}}',
     saved: 'Alarma guardada',
   },
   refused: {
@@ -80,7 +82,6 @@ export const alarms: Copy['alarms'] = {
     title: 'Échate una siesta',
     message: 'Suena una vez y no cuenta para tu racha.',
     unit: 'min',
-    option: '{{minutes}} minutos, fin: {{time}}',
     until: 'fin: {{time}}',
   },
 };

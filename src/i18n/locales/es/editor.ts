@@ -13,7 +13,7 @@ export const editor: Copy['editor'] = {
   repeat: { heading: 'Repetir' },
   label: {
     heading: 'Nombre',
-    placeholder: 'Trabajo, gimnasio, vuelo…',
+    placeholder: 'Opcional',
     length: '{{length}}/{{limit}}',
   },
   mission: { heading: 'Misión' },

@@ -6,13 +6,13 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { isPaused, skipsAhead } from '../../../domain/alarms/occurrences';
 import type { Alarm } from '../../../domain/alarms/types';
 import { MINUTE } from '../../../domain/time/units';
-import { todayOf } from '../../../domain/time/zone';
 import { canStartEarly } from '../../../domain/wake/rules';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSelector } from '../../../hooks/useSelector';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { useAlarmCommands } from '../hooks/useAlarmCommands';
 import { useMoment } from '../hooks/useMoment';
+import { describeDayAndTime } from '../logic/describeAlarm';
 
 interface Props {
   alarms: readonly Alarm[];
@@ -67,10 +67,7 @@ export function AlarmActions({ alarms, only, onPause, onChosen }: Props): ReactE
           label={t('alarms.actions.skip')}
           detail={
             only
-              ? t('alarms.dayAndTime', {
-                  day: format.day(ring.date, todayOf(moment)),
-                  time: format.clockAt(ring.scheduledFor),
-                })
+              ? describeDayAndTime(ring.scheduledFor, moment, format, t)
               : t('alarms.actions.skipAllDetail')
           }
           trailing={null}

@@ -50,8 +50,8 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
   const spoken = [
     name,
     schedule,
-    t(`missions.names.${mission.type}`),
     ...notes.map((note) => note.label),
+    t(`missions.names.${mission.type}`),
   ];
 
   const remove = (): void => commands.remove(id);

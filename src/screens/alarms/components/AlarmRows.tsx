@@ -10,6 +10,7 @@ import { MINUTE } from '../../../domain/time/units';
 import { useFormat } from '../../../hooks/useFormat';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSelector } from '../../../hooks/useSelector';
+import { useWarmUp } from '../../../hooks/useWarmUp';
 import { useAlarmCommands } from '../hooks/useAlarmCommands';
 import { useMoment } from '../hooks/useMoment';
 import { describePause, describeSkips } from '../logic/describeAlarm';
@@ -18,6 +19,7 @@ import { AlarmRow } from './AlarmRow';
 const AlarmActionsSheet = deferred(
   async () => (await import('./AlarmActionsSheet')).AlarmActionsSheet,
 );
+const WARM_UPS = [AlarmActionsSheet.preload];
 
 interface Props {
   selectedId: string | null;
@@ -43,6 +45,7 @@ export const AlarmRows = memo(function AlarmRows({
     (alarmId: string | null) => setActions({ alarmId, open: true }),
     [],
   );
+  useWarmUp(WARM_UPS);
 
   // The first paint has only the rows that fit, so thirty alarms show as soon as one does.
   const { height } = useLayoutSize();

@@ -35,7 +35,7 @@ export function ExtraRingCard({ ring }: Props): ReactElement {
         icon="eye"
         title={title}
         detail={t('alarms.pending.asksAt', { time: format.clockAt(asksAt) })}
-        trailing={<Countdown until={asksAt} variant="title" />}
+        trailing={<Countdown until={asksAt} />}
       >
         {warning}
       </PromptRow>
@@ -52,7 +52,7 @@ export function ExtraRingCard({ ring }: Props): ReactElement {
       detail={t('alarms.pending.ringsAt', { time: format.clockAt(ring.scheduledFor) })}
       trailing={
         <>
-          <Countdown until={ring.scheduledFor} variant="title" />
+          <Countdown until={ring.scheduledFor} />
           <Cancel
             variant="soft"
             icon="close"

@@ -46,11 +46,7 @@ function NapLengths({ onStarted }: { onStarted: () => void }): ReactElement {
       {NAP_MINUTES.map((minutes) => {
         const time = format.clockAt(now + minutes * MINUTE);
         return (
-          <Length
-            key={minutes}
-            aria-label={t('alarms.nap.option', { minutes, time })}
-            onPress={() => start(minutes)}
-          >
+          <Length key={minutes} onPress={() => start(minutes)}>
             <Text variant="display" align="center">
               {minutes}
               <Text variant="label">{` ${t('alarms.nap.unit')}`}</Text>

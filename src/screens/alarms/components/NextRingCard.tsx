@@ -42,7 +42,7 @@ export function NextRingCard(): ReactElement {
           ) : (
             <Text variant="display">{t('alarms.next.none')}</Text>
           )}
-          <Text variant="label" weight="medium" tone="quiet">
+          <Text variant={isCompact ? 'caption' : 'label'} weight="medium" tone="quiet">
             {ring
               ? describeWhen(ring.scheduledFor, moment, format, t)
               : t('alarms.next.noneDetail')}

@@ -32,7 +32,7 @@ export function SnoozeCard({ session }: Props): ReactElement {
         <Text variant="overline" tone="accent">
           {t('alarms.snooze.title')}
         </Text>
-        <Countdown until={until} variant="clock" />
+        <Countdown until={until} large />
         <Text variant="label" weight="medium" tone="quiet">
           {t('alarms.snooze.detail', { name: ringTitle(session, t), time: format.clockAt(until) })}
         </Text>

@@ -23,7 +23,11 @@ export function SwipeToDelete({ onDelete, onSwiping, gap = 0, children }: Props)
   const { handlers, shift, height, phase } = useSwipeAway(onDelete, onSwiping);
 
   return (
-    <Slot {...handlers} style={phase === 'closing' ? { height, overflow: 'hidden' } : null}>
+    <Slot
+      testID="swipe-slot"
+      {...handlers}
+      style={phase === 'closing' ? { height, overflow: 'hidden' } : null}
+    >
       {phase === 'swiping' && (
         // Cards are translucent, so the red follows the row in and is never behind it.
         <Opening aria-hidden style={{ bottom: gap }}>

@@ -5,11 +5,11 @@ import { selectRings } from '../../../application/selectors/alarms';
 import { selectOpenSessions } from '../../../application/selectors/wake';
 import { askForNotifications } from '../../../application/usecases/askForNotifications';
 import { MAX_ALARMS } from '../../../domain/alarms/limits';
-import type { LocalDate } from '../../../domain/time/types';
+import type { Instant, LocalDate } from '../../../domain/time/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useShowToast } from '../../../hooks/useShowToast';
-import { describeWait } from '../logic/describeAlarm';
+import { describeDayAndTime, describeWait } from '../logic/describeAlarm';
 
 type Ids = readonly string[];
 
@@ -44,11 +44,14 @@ export function useAlarmCommands(): AlarmCommands {
       return false;
     };
 
-    const nextWait = (ids: Ids): string | null => {
-      const next = selectRings(store.getState()).find(
+    const nextRingAt = (ids: Ids): Instant | undefined =>
+      selectRings(store.getState()).find(
         ({ kind, alarmId }) => kind === 'alarm' && ids.includes(alarmId ?? ''),
-      );
-      return next ? describeWait(next.scheduledFor, store.moment().now, format, t) : null;
+      )?.scheduledFor;
+
+    const nextWait = (id: string): string | null => {
+      const at = nextRingAt([id]);
+      return at ? describeWait(at, store.moment().now, format, t) : null;
     };
 
     const tell = (ids: Ids, lines: (string | null)[], onUndo?: () => void): void => {
@@ -58,36 +61,30 @@ export function useAlarmCommands(): AlarmCommands {
       if (message) showToast({ message, onUndo });
     };
 
-    /** Returns the way back, or null if the action was refused. */
-    const attemptUndoably = (ids: Ids, action: Action): (() => void) | null => {
+    const doUndoably = (ids: Ids, action: Action, done: string): void => {
       const alarms = ids.flatMap((id) => store.getState().alarms[id] ?? []);
-      return attempt(action) ? () => attempt({ type: 'alarms/restore', alarms }) : null;
+      if (!attempt(action)) return;
+      const at = nextRingAt(ids);
+      const when = at ? describeDayAndTime(at, store.moment(), format, t) : null;
+      const next = when && t('alarms.done.next', { when });
+      tell(ids, [done, next], () => attempt({ type: 'alarms/restore', alarms }));
     };
 
     return {
-      confirmSaved: (id) => tell([id], [nextWait([id]) ?? t('alarms.done.saved')]),
+      confirmSaved: (id) => tell([id], [nextWait(id) ?? t('alarms.done.saved')]),
       setEnabled(id, enabled) {
         if (!attempt({ type: 'alarms/switch', id, enabled })) return;
-        tell([id], [nextWait([id])]);
+        tell([id], [nextWait(id)]);
         if (enabled) void askForNotifications(runtime);
       },
-      remove(id) {
-        const undo = attemptUndoably([id], { type: 'alarms/delete', id });
-        if (undo) tell([id], [t('alarms.done.deleted')], undo);
-      },
+      remove: (id) => doUndoably([id], { type: 'alarms/delete', id }, t('alarms.done.deleted')),
       skipNext(ids) {
-        const undo = attemptUndoably(ids, { type: 'alarms/skipNext', ids });
         const done = t(ids.length > 1 ? 'alarms.done.skippedAll' : 'alarms.done.skipped');
-        if (undo) tell(ids, [done, nextWait(ids)], undo);
+        doUndoably(ids, { type: 'alarms/skipNext', ids }, done);
       },
-      pause(ids, until) {
-        const undo = attemptUndoably(ids, { type: 'alarms/pause', ids, until });
-        if (undo) tell(ids, [t('alarms.done.paused'), nextWait(ids)], undo);
-      },
-      resume(ids) {
-        const undo = attemptUndoably(ids, { type: 'alarms/resume', ids });
-        if (undo) tell(ids, [t('alarms.done.resumed'), nextWait(ids)], undo);
-      },
+      pause: (ids, until) =>
+        doUndoably(ids, { type: 'alarms/pause', ids, until }, t('alarms.done.paused')),
+      resume: (ids) => doUndoably(ids, { type: 'alarms/resume', ids }, t('alarms.done.resumed')),
       startEarly: (alarmId) => void attempt({ type: 'wake/startEarly', alarmId }),
     };
   }, [runtime, showToast, format, t]);

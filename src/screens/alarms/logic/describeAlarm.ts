@@ -14,12 +14,23 @@ export const alarmName = (
 export const describeWait = (at: Instant, now: Instant, format: Format, t: TFunction): string =>
   t('alarms.ringsIn', { span: format.until(at - now) });
 
+const dayOf = (at: Instant, moment: Moment, format: Format): string =>
+  format.day(wallTimeIn(at, moment.zone).date, todayOf(moment));
+
 /** "Tomorrow · in 7 h 5 min" */
 export const describeWhen = (at: Instant, moment: Moment, format: Format, t: TFunction): string =>
   t('alarms.next.when', {
-    day: format.day(wallTimeIn(at, moment.zone).date, todayOf(moment)),
+    day: dayOf(at, moment, format),
     span: format.until(at - moment.now),
   });
+
+/** "Tomorrow, 07:00" */
+export const describeDayAndTime = (
+  at: Instant,
+  moment: Moment,
+  format: Format,
+  t: TFunction,
+): string => t('alarms.dayAndTime', { day: dayOf(at, moment, format), time: format.clockAt(at) });
 
 export function describePause(
   alarm: Alarm,

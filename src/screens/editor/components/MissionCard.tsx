@@ -4,6 +4,7 @@ import { FormCard } from '../../../components/common/FormCard';
 import { deferred } from '../../../components/deferred';
 import { SidePanel } from '../../../components/layout/SidePanel';
 import type { Mission } from '../../../domain/missions/types';
+import { useWarmUp } from '../../../hooks/useWarmUp';
 import { describeMission } from '../../missions/describeMission';
 import { missionIcon } from '../../missions/missionIcon';
 import type { ChangeDraft } from '../hooks/useDraft';
@@ -12,6 +13,7 @@ import { ChoiceField } from './ChoiceField';
 const MissionPicker = deferred(
   async () => (await import('../../missions/MissionPicker')).MissionPicker,
 );
+const WARM_UPS = [MissionPicker.preload];
 
 interface Props {
   mission: Mission;
@@ -27,6 +29,7 @@ export const MissionCard = memo(function MissionCard({
   const { t } = useTranslation();
   const [picking, setPicking] = useState(false);
   const close = (): void => setPicking(false);
+  useWarmUp(WARM_UPS);
 
   return (
     <FormCard heading={t('editor.mission.heading')} error={error}>

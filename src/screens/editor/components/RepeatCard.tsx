@@ -88,6 +88,7 @@ export const RepeatCard = memo(function RepeatCard({ onChange, ...schedule }: Pr
 
 const Days = styled.View`
   flex-flow: row wrap;
+  justify-content: center;
   margin: -4px -8px 0;
 `;
 

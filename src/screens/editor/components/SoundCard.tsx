@@ -9,12 +9,14 @@ import { SidePanel } from '../../../components/layout/SidePanel';
 import { ALARM_BOUNDS } from '../../../domain/alarms/limits';
 import type { AlarmDraft } from '../../../domain/alarms/types';
 import { useFormat } from '../../../hooks/useFormat';
+import { useWarmUp } from '../../../hooks/useWarmUp';
 import { useSoundName } from '../../sounds/hooks/useSoundName';
 import { useSoundSample } from '../../sounds/hooks/useSoundSample';
 import type { ChangeDraft } from '../hooks/useDraft';
 import { ChoiceField } from './ChoiceField';
 
 const SoundPicker = deferred(async () => (await import('../../sounds/SoundPicker')).SoundPicker);
+const WARM_UPS = [SoundPicker.preload];
 
 interface Props extends Pick<AlarmDraft, 'soundId' | 'volume' | 'vibrate'> {
   error: string | null;
@@ -34,6 +36,7 @@ export const SoundCard = memo(function SoundCard({
   const sample = useSoundSample();
   const [picking, setPicking] = useState(false);
   const close = (): void => setPicking(false);
+  useWarmUp(WARM_UPS);
 
   return (
     <FormCard heading={t('editor.sound.heading')} error={error}>

@@ -38,6 +38,8 @@ export function TimeFields({ time, startAt, onChange, onMistyped, onDone }: Prop
   const typeStyle = { ...useTypeStyle('clock'), lineHeight: undefined };
   const [typed, setTyped] = useState(NOTHING_TYPED);
   const [focused, setFocused] = useState<TimePart | null>(startAt);
+  const shown = { hour: hourText(time.hour, uses24Hours), minute: twoDigits(time.minute) };
+  const [beforeTyping, setBeforeTyping] = useState<TypedTime>(shown);
   const minuteRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   const isWrong = (part: TimePart, text: string): boolean =>
@@ -47,19 +49,21 @@ export function TimeFields({ time, startAt, onChange, onMistyped, onDone }: Prop
 
   const type = (part: TimePart, text: string): void => {
     const texts = { ...typed, [part]: text };
-    const value = readTypedPart(part, text, time, uses24Hours);
+    // "25" must not leave the "2" behind that it began with.
+    const meant = text === '' || isWrong(part, text) ? beforeTyping[part] : text;
+    const value = readTypedPart(part, meant, time, uses24Hours);
     setTyped(texts);
     onMistyped(firstWrong(texts));
     if (value !== null) onChange({ [part]: value });
   };
 
   // A field empties when it is focused, and shows its value as a placeholder to be typed over.
-  const fieldProps = (part: TimePart, shown: string): TextInputProps & { $border: ColorToken } => {
+  const fieldProps = (part: TimePart): TextInputProps & { $border: ColorToken } => {
     const wrong = isWrong(part, typed[part]);
     return {
       'aria-label': t(`editor.time.${part}`),
-      value: focused === part || wrong ? typed[part] : shown,
-      placeholder: shown,
+      value: focused === part || wrong ? typed[part] : shown[part],
+      placeholder: shown[part],
       placeholderTextColor: colors.outline,
       cursorColor: colors.control,
       keyboardAppearance: mode === 'night' ? 'dark' : 'light',
@@ -71,6 +75,7 @@ export function TimeFields({ time, startAt, onChange, onMistyped, onDone }: Prop
       submitBehavior: 'submit',
       onFocus: () => {
         setFocused(part);
+        setBeforeTyping(shown);
         if (!wrong) setTyped((before) => ({ ...before, [part]: '' }));
       },
       onBlur: () => setFocused((before) => (before === part ? null : before)),
@@ -83,7 +88,7 @@ export function TimeFields({ time, startAt, onChange, onMistyped, onDone }: Prop
     <Middle>
       <Line>
         <Digits
-          {...fieldProps('hour', hourText(time.hour, uses24Hours))}
+          {...fieldProps('hour')}
           enterKeyHint="next"
           onChangeText={(text) => {
             type('hour', text);
@@ -94,7 +99,7 @@ export function TimeFields({ time, startAt, onChange, onMistyped, onDone }: Prop
         <Colon />
         <Digits
           ref={minuteRef}
-          {...fieldProps('minute', twoDigits(time.minute))}
+          {...fieldProps('minute')}
           enterKeyHint="done"
           // Someone who types "7:30" has reached this field by the time of the colon.
           onChangeText={(text) => type('minute', text.replace(/^[:.]/, ''))}

@@ -88,6 +88,7 @@ export function Wheel({
         importantForAccessibility="no-hide-descendants"
         nestedScrollEnabled
         scrollsToTop={false}
+        // At iOS's usual rate a light flick coasts through half a day.
         decelerationRate={Platform.OS === 'ios' ? 0.995 : 'normal'}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

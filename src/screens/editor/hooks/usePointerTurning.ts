@@ -1,4 +1,4 @@
 import type { PointerTurning } from './pointerTurning';
 
-/** A phone's scroll view starts at its offset, reports a drag and snaps by itself. */
+/** A phone's scroll view reports a drag and snaps by itself. */
 export function usePointerTurning(_turning: PointerTurning): void {}

@@ -1,11 +1,11 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import type { PointerTurning } from './pointerTurning';
 
 /** A mouse wheel's notch is at least this far, and a trackpad's small moves add up to it. */
 const NOTCH = 40;
 const DRAG_SLOP = 4;
 
-/** What a browser's scroll view lacks: a first offset, snapping, mouse drags, and one row a notch. */
+/** What a browser's scroll view lacks: snapping, mouse drags, and one row a notch. */
 export function usePointerTurning({
   scrollRef,
   rowHeight,
@@ -13,15 +13,13 @@ export function usePointerTurning({
   onGrab,
   onTurnTo,
 }: PointerTurning): void {
-  const restingTop = useEffectEvent(() => row * rowHeight);
   const grab = useEffectEvent(onGrab);
   const turnTo = useEffectEvent(onTurnTo);
   const turnBy = useEffectEvent((rows: number) => onTurnTo(row + rows));
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     const view: unknown = scrollRef.current;
     if (!(view instanceof HTMLElement)) return;
-    view.scrollTop = restingTop();
 
     const listening = new AbortController();
     const on = <Type extends keyof HTMLElementEventMap>(

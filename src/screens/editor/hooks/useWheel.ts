@@ -21,8 +21,8 @@ interface Options {
 
 interface Position {
   row: number;
-  /** Null until the wheel is first turned. */
-  leader: 'thumb' | 'value' | null;
+  /** The view follows a thumb as it goes, glides after a tap or a key, and jumps to a new value. */
+  leader: 'thumb' | 'step' | 'value';
 }
 
 interface Wheel {
@@ -33,18 +33,22 @@ interface Wheel {
   turnTo: (row: number) => void;
 }
 
-/** Keeps a scroll view and a value in step: a thumb leads the value, and anything else leads the view. */
+/** Keeps a scroll view and a value in step. */
 export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Options): Wheel {
-  const animated = !useReducedMotion();
+  const glides = !useReducedMotion();
   const [start] = useState(() => ({ x: 0, y: track.rowOf(value) * rowHeight }));
   const [offset] = useState(() => new Animated.Value(start.y));
-  const [at, setAt] = useState<Position>({ row: track.rowOf(value), leader: null });
+  const [at, setAt] = useState<Position>({ row: track.rowOf(value), leader: 'value' });
 
   if (track.valueAt(at.row) !== value) setAt({ row: track.rowOf(value, at.row), leader: 'value' });
 
   useLayoutEffect(() => {
-    if (at.leader === 'value') scrollRef.current?.scrollTo({ y: at.row * rowHeight, animated });
-  }, [at, scrollRef, rowHeight, animated]);
+    if (at.leader === 'thumb') return;
+    scrollRef.current?.scrollTo({
+      y: at.row * rowHeight,
+      animated: glides && at.leader === 'step',
+    });
+  }, [at, scrollRef, rowHeight, glides]);
 
   const moveTo = (position: number, leader: Position['leader']): void => {
     const row = track.rowAt(position);
@@ -52,7 +56,7 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
     setAt({ row, leader });
     onChange(track.valueAt(row));
   };
-  const turnTo = (row: number): void => moveTo(row, 'value');
+  const turnTo = (row: number): void => moveTo(row, 'step');
   const grab = (): void => setAt(({ row }) => ({ row, leader: 'thumb' }));
 
   usePointerTurning({ scrollRef, rowHeight, row: at.row, onGrab: grab, onTurnTo: turnTo });
@@ -75,6 +79,13 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
     row: at.row,
     offset,
     turnTo,
-    scrollProps: { contentOffset: start, snapToOffsets, onScroll, onScrollBeginDrag: grab },
+    scrollProps: {
+      contentOffset: start,
+      snapToOffsets,
+      onScroll,
+      onScrollBeginDrag: grab,
+      // A view cannot scroll until its content has a size.
+      onContentSizeChange: () => setAt(({ row }) => ({ row, leader: 'value' })),
+    },
   };
 }
