@@ -103,7 +103,7 @@ export const missions: Copy['missions'] = {
   },
   shake: {
     instruction: 'Schüttle dein Handy',
-    hint: 'Halt es gut fest und bring den Balken über die Marke.',
+    hint: 'Halt es gut fest und komm über die Marke.',
     left_one: 'Mal schütteln',
     left_other: 'Mal schütteln',
     strength: 'Stärke',

@@ -103,7 +103,7 @@ export const missions: Copy['missions'] = {
   },
   shake: {
     instruction: 'Agita el teléfono',
-    hint: 'Sujétalo bien y haz que la barra pase la marca.',
+    hint: 'Sujétalo bien y supera la marca.',
     left_one: 'sacudida más',
     left_other: 'sacudidas más',
     strength: 'Fuerza',

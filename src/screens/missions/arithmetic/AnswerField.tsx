@@ -26,6 +26,9 @@ export function AnswerField({ ref, entry, verdict, onWrite, onSubmit }: Props): 
       ref={ref}
       aria-label={t('missions.arithmetic.answer')}
       value={entry}
+      placeholder="?"
+      placeholderTextColor={colors.outline}
+      caretHidden
       onChangeText={onWrite}
       onSubmitEditing={onSubmit}
       autoFocus

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { MissionFrame } from '../components/MissionFrame';
 import { useMissionLayout } from '../hooks/useMissionLayout';
@@ -11,12 +11,13 @@ import { useBattle } from './useBattle';
 export function BattleMission(props: MissionViewProps<'battle'>): ReactElement {
   const { isCompact } = useMissionLayout();
   const { scene, busy, play } = useBattle(props);
+  const dimmed = useDeferredValue(busy);
   return (
     <MissionFrame anchor="bottom" prompt={<Stage scene={scene} />}>
       <Commentary scene={scene} />
       <Moves>
         {scene.battle.lead.moves.map((move) => (
-          <MoveButton key={move.id} move={move} busy={busy} compact={isCompact} onPlay={play} />
+          <MoveButton key={move.id} move={move} busy={dimmed} compact={isCompact} onPlay={play} />
         ))}
       </Moves>
     </MissionFrame>

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Animated, Easing, type ViewProps } from 'react-native';
 import styled from 'styled-components/native';
 import { CreatureArt } from '../../../art/CreatureArt';
@@ -49,8 +49,11 @@ export function Combatant({
   size,
   style,
 }: Props): ReactElement {
-  const { species, level, hp } = battle[side];
-  const [dealt, taken] = side === 'lead' ? [attack, reply] : [reply, attack];
+  const { species, level } = battle[side];
+  const dealt = side === 'lead' ? attack : reply;
+  // A blow lands some frames into the lunge, so its sparks need not hold up the tap.
+  const taken = useDeferredValue(side === 'lead' ? reply : attack);
+  const hp = taken?.after[side].hp;
   const breath = useBreath(BREATH_MS[side]);
   const lunge = useFlourish(dealt, BLOW_MS);
   const reel = useFlourish(taken, BLOW_MS);

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { Pressable } from 'react-native';
+import styled, { useTheme } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
-import { Tappable } from '../../../components/common/Tappable';
 import { VERDICT_LOOKS, type Verdict } from '../components/Remark';
 
 interface Props {
@@ -16,6 +16,10 @@ interface Props {
   onTap: (cell: number) => void;
 }
 
+const CENTERED = { flex: 1, alignItems: 'center', justifyContent: 'center' } as const;
+const PRESSED = { transform: [{ scale: 0.96 }] };
+
+/** Lighter than a Tappable, because every round draws up to 36 of them again. */
 export const Tile = memo(function Tile({
   cell,
   columns,
@@ -25,26 +29,25 @@ export const Tile = memo(function Tile({
   onTap,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { radius } = useTheme();
   const place = { row: Math.floor(cell / columns) + 1, column: (cell % columns) + 1 };
   return (
-    <Face
+    <Pressable
+      role="button"
       testID="color-tile"
       aria-label={t('missions.colorTile.tile', place)}
       onPress={() => onTap(cell)}
-      style={{ backgroundColor: color }}
+      style={({ pressed }) => [
+        CENTERED,
+        { backgroundColor: color, borderRadius: radius.control },
+        pressed && PRESSED,
+      ]}
     >
       {revealed && <Halo />}
       {verdict && <Icon name={VERDICT_LOOKS[verdict].icon} size={32} tone="page" />}
-    </Face>
+    </Pressable>
   );
 });
-
-const Face = styled(Tappable)`
-  flex: 1;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ theme }) => theme.radius.control}px;
-`;
 
 const Halo = styled.View`
   position: absolute;

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Text } from '../../../components/common/Text';
+import { clamp } from '../../../domain/bounds';
 import type { Mission } from '../../../domain/missions/types';
 import { describeMission } from '../describeMission';
 import { missionIcon } from '../missionIcon';
@@ -22,7 +23,10 @@ interface Props {
   progress?: MissionProgress;
 }
 
-export function MissionHeader({ mission, progress }: Props): ReactElement {
+export const MissionHeader = memo(function MissionHeader({
+  mission,
+  progress,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { done = 0, total = 0, segments = 0 } = progress ?? {};
   const count = t('missions.progress', { done, total });
@@ -56,13 +60,17 @@ export function MissionHeader({ mission, progress }: Props): ReactElement {
       {segments > 0 && (
         <Bar>
           {Array.from({ length: segments }, (_, index) => (
-            <Segment key={index} height={6} value={(done * segments) / total - index} />
+            <Segment
+              key={index}
+              height={6}
+              value={clamp((done * segments) / total - index, { min: 0, max: 1 })}
+            />
           ))}
         </Bar>
       )}
     </View>
   );
-}
+});
 
 const Line = styled.View`
   flex-flow: row wrap;
@@ -80,6 +88,6 @@ const Bar = styled.View`
   margin-top: ${({ theme }) => theme.space.sm}px;
 `;
 
-const Segment = styled(ProgressBar)`
+const Segment = memo(styled(ProgressBar)`
   flex: 1;
-`;
+`);
