@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
 
-export interface Deferred<Props> {
+interface Deferred<Props> {
   (props: Props): ReactElement | null;
   /** Never rejects. A load that failed is tried again when the component is drawn. */
   preload(): Promise<void>;

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 
-export interface LayoutSize {
+interface LayoutSize {
   width: number;
   height: number;
   isTablet: boolean;

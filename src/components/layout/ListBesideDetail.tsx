@@ -30,7 +30,7 @@ const Panes = styled.View`
   flex-direction: row;
   align-self: center;
   width: 100%;
-  max-width: 1100px;
+  max-width: ${({ theme }) => theme.size.wideColumn}px;
 `;
 
 const ListPane = styled.View<{ $split: boolean }>`

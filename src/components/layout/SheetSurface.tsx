@@ -21,6 +21,7 @@ import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { CURVE, DURATION } from '../../theme/motion';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { takeFocus } from './focus';
 
 export interface SheetProps {
   open: boolean;
@@ -113,8 +114,8 @@ function Handle(): ReactElement {
     <Head style={{ paddingHorizontal: gutter }}>
       <Grip />
       <TitleLine>
-        <Title role="heading" variant="title">
-          {sheet?.title}
+        <Title ref={takeFocus} accessible role="heading">
+          <Text variant="title">{sheet?.title}</Text>
         </Title>
         <CloseButton
           variant="soft"
@@ -165,7 +166,7 @@ const TitleLine = styled.View`
   gap: ${({ theme }) => theme.space.sm}px;
 `;
 
-const Title = styled(Text)`
+const Title = styled.View`
   flex: 1;
 `;
 

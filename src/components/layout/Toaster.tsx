@@ -69,6 +69,8 @@ function Toast({ toast, onDismiss }: { toast: ToastMessage; onDismiss: () => voi
     >
       <Slip
         testID="toast"
+        onStartShouldSetResponder={() => !onUndo}
+        onResponderRelease={onDismiss}
         $error={isError}
         style={{ boxShadow: shadow.raised, transform: [{ translateY }] }}
       >

@@ -2,7 +2,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { DURATION, glide } from '../../theme/motion';
-import { lendFocus } from './lendFocus';
+import { lendFocus } from './focus';
 
 interface Presence<Props> {
   /** The props as they last were while open; null once it has left the screen. */

@@ -15,18 +15,18 @@ export const settings: Copy['settings'] = {
     countdown: 'Klingelt in {{time}}',
     cancel: 'Testwecker abbrechen',
     lockPhone: 'Sperre jetzt dein Handy, um ihn wie am Morgen zu hören.',
-    keepOpen: 'Lass Morrowkin geöffnet: Für diesen Test ließ sich keine Benachrichtigung planen.',
+    keepOpen: 'Lass Morrowkin geöffnet: Für diesen Test ließ sich keine Mitteilung planen.',
   },
   permissions: {
     heading: 'Berechtigungen',
-    notifications: 'Benachrichtigungen',
+    notifications: 'Mitteilungen',
     motion: 'Bewegung',
     granted: 'Erlaubt',
     askable: 'Noch nicht erlaubt. Zum Erlauben tippen.',
     denied: 'Blockiert. Tippe, um die Systemeinstellungen zu öffnen.',
     absent: 'Dieses Gerät hat keinen Schrittzähler',
     unknown: 'Wird geprüft …',
-    why: 'Benachrichtigungen wecken dich bei geschlossener App. Mit Bewegung werden deine Schritte gezählt.',
+    why: 'Mitteilungen wecken dich bei geschlossener App. Mit Bewegung werden deine Schritte gezählt.',
     cannotOpen: 'Das ließ sich nicht öffnen. Suche Morrowkin in den Einstellungen deines Handys.',
   },
   snooze: {
@@ -81,7 +81,7 @@ export const settings: Copy['settings'] = {
       longAbsence: {
         title: 'Tagelang nicht geöffnet',
         detail:
-          'Nur die nächsten Weckzeiten lassen sich vorausplanen. Beim Öffnen kommen weitere dazu, und eine Benachrichtigung erinnert dich rechtzeitig.',
+          'Nur die nächsten Weckzeiten lassen sich vorausplanen. Beim Öffnen kommen weitere dazu, und eine Mitteilung erinnert dich rechtzeitig.',
       },
       silentMode: {
         title: 'Stummmodus',

@@ -34,10 +34,10 @@ export const tonight: Copy['tonight'] = {
   },
   concerns: {
     notificationsOff: {
-      problem: 'Benachrichtigungen sind nicht erlaubt',
+      problem: 'Mitteilungen sind nicht erlaubt',
       effect: 'Wecker klingeln nur, solange Morrowkin geöffnet ist.',
-      fix: 'Benachrichtigungen erlauben',
-      cleared: 'Benachrichtigungen sind erlaubt',
+      fix: 'Mitteilungen erlauben',
+      cleared: 'Mitteilungen sind erlaubt',
     },
     notArmed: {
       problem: 'Das Handy hat die nächste Weckzeit abgelehnt',
@@ -58,7 +58,7 @@ export const tonight: Copy['tonight'] = {
     },
     channelSilenced: {
       problem: 'Die Kategorie dieses Weckers ist lautlos',
-      effect: 'Ihre Benachrichtigungen kommen ohne Ton.',
+      effect: 'Ihre Mitteilungen kommen ohne Ton.',
       fix: 'Ton einschalten',
       cleared: 'Die Kategorie des Weckers hat Ton',
     },
@@ -82,7 +82,7 @@ export const tonight: Copy['tonight'] = {
     },
     unanswered: {
       problem: 'Einige Einstellungen waren nicht lesbar',
-      effect: 'Das Handy hat nicht verraten, wie es Benachrichtigungen zustellt.',
+      effect: 'Das Handy hat nicht verraten, wie es Mitteilungen zustellt.',
       fix: 'Erneut prüfen',
     },
     silentAlarm: {

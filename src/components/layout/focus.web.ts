@@ -8,3 +8,12 @@ export function lendFocus(): (() => void) | undefined {
       if (document.activeElement?.matches('body, [inert] *')) owner.focus({ preventScroll: true });
     });
 }
+
+/** Focuses the dialog around a view, unless one of its fields has the focus already. */
+export function takeFocus(view: unknown): void {
+  const dialog = view instanceof HTMLElement && view.closest<HTMLElement>('[role=dialog]');
+  if (!dialog || dialog.contains(document.activeElement)) return;
+  dialog.tabIndex = -1;
+  dialog.style.outline = 'none';
+  dialog.focus({ preventScroll: true });
+}
