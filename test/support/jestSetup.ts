@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -13,6 +14,9 @@ jest.mock(
   }),
 );
 
+// The test renderer has no native views, and the sheet warns if its scroll view lacks a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // The bottom sheet hands its hooks dependency lists, and Reanimated warns of each.
 jest.mock('react-native-reanimated', () => {
   const reanimated = jest.requireActual('react-native-reanimated');
@@ -24,3 +28,7 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', '
 
 // On fake timers, so a slow machine waits no less.
 configure({ asyncUtilTimeout: 2000 });
+
+// The preset's window is a tablet's, with text at 200%.
+const PHONE_SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE_SCREEN, screen: PHONE_SCREEN });
