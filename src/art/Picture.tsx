@@ -18,10 +18,12 @@ export function Picture({ drawing, size }: Props): ReactElement {
       height={size}
       style={UNSQUEEZED}
       viewBox={`0 0 ${CANVAS} ${CANVAS}`}
+      strokeLinecap="round"
+      strokeLinejoin="round"
       aria-hidden
     >
       {drawing.map((layer, index) => (
-        <Path key={index} {...layer} strokeLinecap="round" strokeLinejoin="round" />
+        <Path key={index} {...layer} />
       ))}
     </Svg>
   );

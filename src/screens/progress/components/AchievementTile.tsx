@@ -6,7 +6,7 @@ import { BadgeArt } from '../../../art/BadgeArt';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { Text } from '../../../components/common/Text';
 import { useDateOf } from '../hooks/useDateOf';
-import { GridTile } from './TileGrid';
+import { GridTile } from './tileRows';
 
 interface Props {
   achievement: ListedAchievement;

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { CreatureArt } from '../../../art/CreatureArt';
-import { Card } from '../../../components/common/Card';
+import { RowGroup } from '../../../components/common/RowGroup';
 import { Text } from '../../../components/common/Text';
 import type { Creature } from '../../../domain/creatures/types';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { FORM_LEVELS } from '../logic/formLevels';
-import { Section } from './Section';
 
 interface Props {
   creature: Creature;
@@ -17,7 +16,7 @@ export function GrowthForms({ creature }: Props): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useLayoutSize();
   return (
-    <Section heading={t('progress.creature.growth')}>
+    <RowGroup heading={t('progress.creature.growth')}>
       <Forms>
         {FORM_LEVELS.map((level) => {
           const reached = creature.level >= level;
@@ -43,11 +42,12 @@ export function GrowthForms({ creature }: Props): ReactElement {
           );
         })}
       </Forms>
-    </Section>
+    </RowGroup>
   );
 }
 
-const Forms = styled(Card)`
+const Forms = styled.View`
+  padding: ${({ theme }) => theme.space.md}px;
   flex-direction: row;
 `;
 

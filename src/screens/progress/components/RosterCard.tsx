@@ -20,6 +20,9 @@ interface Props {
   creature: Creature;
 }
 
+/** With the gap to its neighbor. */
+export const ROSTER_CARD_WIDTH = 170;
+
 export function RosterCard({ creature }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
