@@ -42,7 +42,7 @@ export function createRuntime(services: Services): Runtime {
       // No await between these two, or the alarm list would flash before a ringing screen.
       store.dispatch({ type: 'storage/load', reading });
       effects.push(followPhone(store, services, tray));
-      void upkeep.settled().then(() => sweepSoundFiles({ ...upkeep, store, services }));
+      void upkeep.settled().then(() => sweepSoundFiles({ ...upkeep, store, services, vault }));
     },
     stop() {
       stopped = true;

@@ -1,9 +1,11 @@
 import type { Services } from '../../services/types/Services';
+import type { Vault } from '../../services/types/Vault';
 import type { Store } from '../store';
 
 interface Sweeping {
   store: Store;
   services: Services;
+  vault: Vault;
   exclusively(task: () => Promise<void>): Promise<void>;
 }
 
@@ -20,6 +22,8 @@ export async function sweepSoundFiles(runtime: Sweeping): Promise<void> {
     if (!storage.loaded || storage.faults.sounds || storage.unsaved) return;
     const owned = new Set(Object.values(sounds).map(({ fileUri }) => fileUri));
     const orphans = fileUris.filter((fileUri) => !owned.has(fileUri));
+    // They may belong to records that were lost, and be the sleeper's only copies.
+    if (orphans.length === 0 || (await runtime.vault.hasSetAside('sounds'))) return;
     await Promise.allSettled(orphans.map((fileUri) => soundFiles.remove(fileUri)));
   }
 

@@ -28,6 +28,9 @@ export interface ReplaceableShelf extends Shelf {
   erase(): Promise<void>;
 }
 
+export const holdsDamagedCopy = async (shelf: Shelf, name: string): Promise<boolean> =>
+  (await shelf.names()).some((each) => each.startsWith(`${DAMAGED}${name}.`));
+
 /** A shelf in memory, on which a replacement is put together. */
 export const draftShelf = (contents: Map<string, string>): Shelf => ({
   get: async (name) => contents.get(name) ?? null,

@@ -5,7 +5,7 @@ import type { CollectionName, ReadFaults, StoredData, Vault, VaultReading } from
 import { createArchive } from './archive';
 import { createCollections } from './layout';
 import { saveInOrder } from './saveInOrder';
-import { createShelf, draftShelf, type Contents } from './shelf';
+import { createShelf, draftShelf, holdsDamagedCopy, type Contents } from './shelf';
 
 /** The text of every key, as a fresh install would have it after saving this data. */
 async function contentsOf(data: StoredData, archived: readonly WakeSession[]): Promise<Contents> {
@@ -83,6 +83,7 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
         }
         await archive.setDamageAside().catch(() => undefined);
       }),
+    hasSetAside: (name) => inTurn(() => holdsDamagedCopy(shelf, name)),
     save: (data) => inTurn(() => saveInOrder(data, collections)),
     replaceAll: (data, archived) =>
       inTurn(async () => {

@@ -53,6 +53,8 @@ export interface Vault {
   reread(): Promise<VaultReading>;
   /** Sets damaged text aside now and stores what was saved from it. Never rejects. */
   setDamageAside(): Promise<void>;
+  /** Whether damaged text of the collection is being kept. */
+  hasSetAside(name: CollectionName): Promise<boolean>;
   /** The archive's are known only for the pages that have been read. */
   faults(): ReadFaults;
   /** Writes the collections that changed, in an order that is safe to interrupt. False if any is left unsaved. */

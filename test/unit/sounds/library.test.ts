@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer';
 import { describe, expect, it, vi } from 'vitest';
+import { acknowledgeDamage } from '../../../src/application/usecases/acknowledgeDamage';
 import { deleteSound } from '../../../src/application/usecases/deleteSound';
 import { importSound } from '../../../src/application/usecases/importSound';
 import { sweepSoundFiles } from '../../../src/application/usecases/sweepSoundFiles';
@@ -179,6 +180,19 @@ describe('the sweep at launch', () => {
     phone.kill();
     spoil(phone);
     await launchRuntime(phone);
+    expect([...phone.soundFiles.kept.keys()]).toEqual([fileUri]);
+  });
+
+  it('spares the files of lost records after the damaged list has been written anew', async () => {
+    const { phone, addSound } = await soundApp();
+    const { fileUri } = await addSound();
+    phone.kill();
+    store('{"version":1,"records":[{"id"')(phone);
+    await acknowledgeDamage(await launchRuntime(phone));
+    expect(phone.keyValues.records('sounds')).toEqual([]);
+
+    await launchRuntime(phone);
+    await settle();
     expect([...phone.soundFiles.kept.keys()]).toEqual([fileUri]);
   });
 
