@@ -1,6 +1,6 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import type { Documents } from '../types/Documents';
+import { pickCopy } from './pickCopy';
 
 /** The folder picker rejects when it is closed, with one code on Android and another on iOS. */
 const CANCEL_CODES = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
@@ -13,11 +13,11 @@ const pickFolder = (): Promise<Directory | null> =>
 export const deviceDocuments: Documents = {
   async pick() {
     // Any type, since mail and cloud apps often hand over JSON as a generic binary file.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    if (!assets?.[0]) return null;
-    const copy = new File(assets[0].uri);
+    const picked = await pickCopy(['*/*']);
+    if (!picked) return null;
+    const copy = new File(picked.uri);
     return {
-      sizeBytes: copy.size,
+      sizeBytes: picked.sizeBytes,
       // `text()` builds a string several times the file's size in Android's small Java heap.
       readText: async () => new TextDecoder().decode(await copy.bytes()),
       discard: async () => copy.delete(),

@@ -1,6 +1,6 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { SoundFiles } from '../types/SoundFiles';
+import { pickCopy } from './pickCopy';
 
 const FOLDER = 'sounds';
 const PICKER_FOLDER = 'DocumentPicker';
@@ -23,13 +23,7 @@ async function addFile(fileName: string, fill: (file: File) => Promise<void>): P
 }
 
 export const deviceSoundFiles: SoundFiles = {
-  async pick() {
-    const { assets } = await getDocumentAsync({ type: PICKABLE_TYPES, copyToCacheDirectory: true });
-    const picked = assets?.[0];
-    if (!picked) return null;
-    // The copy is measured because a provider may report no size.
-    return { uri: picked.uri, name: picked.name, sizeBytes: new File(picked.uri).size };
-  },
+  pick: () => pickCopy(PICKABLE_TYPES),
   readBytes: async ({ uri }) => new File(uri).bytes(),
   keep: ({ uri }, fileName) => addFile(fileName, (file) => new File(uri).move(file)),
   discard: async ({ uri }) => deleteIfThere(new File(uri)),

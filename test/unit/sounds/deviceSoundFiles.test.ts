@@ -29,13 +29,21 @@ class Entry {
 }
 
 const Paths = { document: '', cache: '' };
+const Platform = { OS: '' };
 let root: string;
 let files: SoundFiles;
 
-async function getDocumentAsync() {
-  const uri = join(Paths.cache, 'DocumentPicker', 'copy.MP3');
-  fs.mkdirSync(join(uri, '..'), { recursive: true });
-  fs.writeFileSync(uri, 'music');
+function writeSong(...folders: string[]) {
+  fs.mkdirSync(join(...folders), { recursive: true });
+  fs.writeFileSync(join(...folders, 'Song.MP3'), 'music');
+  return join(...folders, 'Song.MP3');
+}
+
+/** Android's picker points at the original and iOS's at a copy. The library can copy either. */
+async function getDocumentAsync({ copyToCacheDirectory = true }) {
+  let uri = writeSong(root, 'originals');
+  if (Platform.OS === 'ios') uri = writeSong(root, 'inbox');
+  if (copyToCacheDirectory) uri = writeSong(Paths.cache, 'DocumentPicker');
   return { canceled: false, assets: [{ uri, name: 'Song.MP3', size: null }] };
 }
 
@@ -43,6 +51,8 @@ beforeEach(async () => {
   root = fs.mkdtempSync(join(tmpdir(), 'morrowkin-'));
   Object.assign(Paths, { document: join(root, 'documents'), cache: join(root, 'cache') });
   fs.mkdirSync(Paths.document);
+  Platform.OS = 'android';
+  vi.doMock('react-native', () => ({ Platform }));
   vi.doMock('expo-file-system', () => ({ File: Entry, Directory: Entry, Paths }));
   vi.doMock('expo-document-picker', () => ({ getDocumentAsync }));
   files = (await import('../../../src/services/device/soundFiles')).deviceSoundFiles;
@@ -80,4 +90,11 @@ it('clears the copies that the picker left, if there are any', async () => {
   const picked = (await files.pick())!;
   await files.discardAll();
   expect(fs.existsSync(picked.uri)).toBe(false);
+});
+
+it.each(['android', 'ios'])('leaves only the original of a refused file on %s', async (system) => {
+  Platform.OS = system;
+  await files.discard((await files.pick())!);
+  const left = fs.readdirSync(root, { recursive: true }).filter((path) => path.includes('Song'));
+  expect(left).toEqual([join('originals', 'Song.MP3')]);
 });
