@@ -39,14 +39,14 @@ export function Sunrise({ height, headroom, children }: Props): ReactElement {
 
   const aside = children ? height * 0.22 : 0;
   const translateY = risen.interpolate({ inputRange: [0, 1], outputRange: [height * 0.6, 0] });
-  const rising = { top: headroom, transform: [{ translateX: aside }, { translateY }] };
-  const shifted = (translateX: number) => ({ top: headroom, transform: [{ translateX }] });
+  const rising = { height, transform: [{ translateX: aside }, { translateY }] };
+  const shifted = (translateX: number) => ({ height, transform: [{ translateX }] });
 
   return (
     <Sky
       colors={SKY}
       locations={[0, 0.35, 0.68, 0.85]}
-      style={{ height: height + headroom }}
+      style={{ minHeight: height + headroom }}
       aria-hidden
     >
       <Centered style={[rising, { opacity: risen }]}>
@@ -72,6 +72,7 @@ export function Sunrise({ height, headroom, children }: Props): ReactElement {
 }
 
 const Sky = styled(LinearGradient)`
+  flex-grow: 1;
   overflow: hidden;
 `;
 

@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { EMPTY_DATA } from '../../src/application/state';
 import { indexById } from '../../src/domain/byId';
 import { createVault } from '../../src/services/storage/vault';
@@ -110,10 +110,12 @@ describe('the Progress tab', () => {
       ['tubbleby', 50, 0],
     ]);
     await press('Progress', 'tab');
+    await revealCollections(app);
     await press('Make lead: Tubbleby');
 
     await app.relaunch();
     await press('Progress', 'tab');
+    await revealCollections(app);
     const lead = within(screen.getByTestId('lead-creature'));
     expect(lead.getByText('Tubbleby')).toBeOnTheScreen();
     expect(lead.getByText('Highest level')).toBeOnTheScreen();
@@ -165,6 +167,23 @@ describe('Good morning', () => {
     expect(screen.getByText(news)).toBeOnTheScreen();
     expect(screen.getByText(carriedOver)).toBeOnTheScreen();
     expect(screen.queryByText('New creature')).toBeNull();
+  });
+
+  it('is not dismissed by a double tap on the last key of a mission', async () => {
+    await start({ alarms: [DAILY], openAt: '2026-06-01T07:00' });
+    await press('Start mission');
+    const sessionId = app.state().wake.playingId;
+    await act(async () => {
+      app
+        .runtime()
+        .store.dispatch({ type: 'mission/complete', sessionId, result: { type: 'arithmetic' } });
+      await app.phone.clock.advance(0);
+    });
+
+    await press('See report');
+    expect(screen.getByText('Good morning')).toBeOnTheScreen();
+    await press('See report');
+    expect(screen.queryByText('Good morning')).toBeNull();
   });
 
   it('says when it will ask "Still awake?"', async () => {

@@ -12,16 +12,17 @@ type Point = readonly [x: number, y: number];
 /** Where a part goes: its origin, then its scale and its clockwise turn in degrees. */
 export type Spot = readonly [x: number, y: number, scale?: number, turn?: number];
 
-const POINT = /(-?[\d.]+) ?(-?[\d.]+)/g;
+const POINT = /([A-Z]?) ?(-?[\d.]+) ?(-?[\d.]+)/g;
 const ANCHOR = /(-?[\d.]+)([ -]+[\d.]+)(?=[A-Z]|$)/g;
 const CIRCLE = 'M0-1C.552-1 1-.552 1 0C1 .552 .552 1 0 1C-.552 1-1 .552-1 0C-1-.552-.552-1 0-1Z';
 
 const rounded = (value: number): number => Math.round(value * 100) / 100;
 
 export const mapPoints = (path: PathData, move: (x: number, y: number) => Point): PathData =>
-  path
-    .replace(POINT, (_, x: string, y: string) => ` ${move(+x, +y).map(rounded).join(' ')}`)
-    .replace(/([A-Z ]) /g, '$1');
+  path.replace(POINT, (_, command: string, x: string, y: string) => {
+    const [movedX, movedY] = move(+x, +y);
+    return `${command || ' '}${rounded(movedX)} ${rounded(movedY)}`;
+  });
 
 export function placed(path: PathData, ...spots: readonly Spot[]): PathData {
   return spots

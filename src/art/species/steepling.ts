@@ -38,15 +38,17 @@ const feet = (...spots: readonly Spot[]): Sketch =>
   );
 
 const young = (pose: Pose): Sketch => [
-  groundShadow(27),
-  cord('M50 57C45 52 54 49 50 43M62 56C57 50 67 46 62 39', FOAM.lit, 1.8),
-  feet([49, 110, 0.9], [68, 110, 0.9]),
-  reshaped(put(ear(), [37, 82, 0.85]), (path) => pair(path, 58)),
-  shaded('M34 69L82 69C84 92 76 104 58 104C40 104 32 92 34 69Z', SKY),
-  solid(oval(58, 69, 25, 6), FOAM.lit),
-  patch(oval(58, 69.6, 20, 3.2), BARK.lit),
-  put(face(pose, { gap: 11, mouth: 'none' }), [59, 85]),
-  solid('M55 88C53 104 68 108 84 104Q91 102 90 97Q88 93 83 96C72 100 63 100 63 88', SKY.lit),
+  groundShadow(26, 57),
+  gleam('M50 58C45 53 54 50 50 44M62 57C57 51 67 47 62 40'),
+  cord('M36 75C17 68 17 96 40 93', BLUE.lit, 3.4),
+  feet([48, 110, 0.85], [66, 110, 0.85]),
+  solid('M76 84C88 86 87 77 87 71Q91 66 96 70C97 82 94 98 73 97Z', SKY.lit),
+  shaded('M34 69L80 69C82 92 74 102 57 102C40 102 32 92 34 69Z', SKY),
+  patch('M77 85.4L86 85.4L86 93L72 95.6Z', SKY.lit),
+  solid(oval(57, 69, 24, 6), FOAM.lit),
+  patch(oval(57, 69.6, 19, 3.2), BARK.lit),
+  put(ear(), [44, 87, 0.66]),
+  put(face(pose, { gap: 8.5 }), [64, 85, 0.9]),
 ];
 
 const growing = (pose: Pose): Sketch => [

@@ -19,6 +19,7 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useSelector } from '../../hooks/useSelector';
 import { RecheckNotice } from './components/RecheckNotice';
 import { SkipOffer } from './components/SkipOffer';
+import { useTakesTouches } from './hooks/useTakesTouches';
 import { hasRewardRows } from './logic/rewardRows';
 import { RewardList } from './RewardList';
 
@@ -26,10 +27,13 @@ interface Props {
   session: WakeSession;
 }
 
+const GROWING = { flexGrow: 1 };
+
 export function GoodMorningScreen({ session }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { store, services } = useRuntime();
+  const takesTouches = useTakesTouches();
   const insets = useSafeAreaInsets();
   const { width, height, gutter, isCompact } = useLayoutSize();
   const lead = useSelector(selectLeadCreature);
@@ -57,13 +61,16 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
   const news = reward && { ...reward, streak: null };
   const hasNews = hadAlarmsDue || (news !== null && hasRewardRows(news));
   const sceneHeight = Math.round(Math.min(height * (hasNews ? 0.28 : 0.36), width * 0.72));
-  const headroom = insets.top + (hasNews || isCompact ? 0 : Math.round(height * 0.08));
   const sides = { paddingLeft: insets.left + gutter, paddingRight: insets.right + gutter };
 
   return (
-    <Ground>
-      <ScrollView bounces={false} tabIndex={Platform.OS === 'web' ? 0 : undefined}>
-        <Sunrise height={sceneHeight} headroom={headroom}>
+    <Ground style={{ pointerEvents: takesTouches ? 'auto' : 'none' }}>
+      <ScrollView
+        bounces={false}
+        contentContainerStyle={GROWING}
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+      >
+        <Sunrise height={sceneHeight} headroom={insets.top}>
           {lead && (
             <HoppingCreature
               speciesId={lead.speciesId}
@@ -72,7 +79,7 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
             />
           )}
         </Sunrise>
-        <View style={sides}>
+        <View style={[sides, GROWING]}>
           <Column>
             <View>
               <Text role="heading" variant="display" align="center">

@@ -75,7 +75,7 @@ export function Collections(): ReactElement {
         data={rows}
         renderItem={({ item }) => item}
         ListHeaderComponent={Overview}
-        initialNumToRender={2}
+        initialNumToRender={1}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
         windowSize={3}

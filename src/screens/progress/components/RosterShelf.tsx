@@ -26,7 +26,7 @@ export const RosterShelf = memo(function RosterShelf(): ReactElement {
       )}
       initialNumToRender={3}
       maxToRenderPerBatch={1}
-      windowSize={3}
+      windowSize={2}
       removeClippedSubviews={false}
       showsHorizontalScrollIndicator={false}
       style={{ marginHorizontal: -gutter }}
