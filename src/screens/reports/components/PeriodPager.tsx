@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { selectOldestMonth } from '../../../application/selectors/reports';
@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';
 import type { Period } from '../../../domain/reports/periods';
 import { monthOf } from '../../../domain/time/calendar';
+import { announce } from '../../../hooks/announce';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSelector } from '../../../hooks/useSelector';
 
@@ -27,6 +28,9 @@ export function PeriodPager({
     length === 'year'
       ? [format.month(monthOf(from)), format.month(monthOf(to))]
       : [format.date(from, 'dayMonth'), format.date(to, 'dayMonthYear')];
+  const range = ends.join(' – ');
+
+  useEffect(() => announce(range), [range]);
 
   return (
     <Line>
@@ -36,8 +40,8 @@ export function PeriodPager({
         disabled={oldestMonth === null || from <= `${oldestMonth}-01`}
         onPress={() => onChange(stepsBack + 1)}
       />
-      <Range variant="label" align="center" aria-live="polite">
-        {ends.join(' – ')}
+      <Range variant="label" align="center">
+        {range}
       </Range>
       <IconButton
         icon="chevron-forward"
