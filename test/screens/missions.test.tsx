@@ -14,6 +14,7 @@ import {
 } from '../support/playMissions';
 import { renderApp } from '../support/renderApp';
 import { solveQuestion } from '../support/solveQuestion';
+import { revealCollections } from './revealCollections';
 
 const MISSIONS = {
   arithmetic: { difficulty: 'easy', questionCount: 2 },
@@ -288,12 +289,12 @@ describe('Battle', () => {
     await app.perform(() => press(/report/i));
     await app.perform(() => press('Back'));
     await app.perform(() => fireEvent.press(screen.getByRole('tab', { name: 'Progress' })));
+    await revealCollections(app);
 
     expect(app.stored('creatures')).toContainEqual(
       expect.objectContaining({ speciesId: 'kindlepip', level: 1, xp: 20 }),
     );
-    expect(screen.getAllByText('Kindlepip')[0]).toBeOnTheScreen();
-    expect(screen.getByText('20 / 100 xp')).toBeOnTheScreen();
+    expect(screen.getByTestId('lead-creature')).toHaveTextContent(/Kindlepip.*20 \/ 100 xp/);
     expect(screen.getByLabelText(/^First wake.*Unlocked/i)).toBeOnTheScreen();
   });
 

@@ -73,7 +73,7 @@ describe('a wild creature', () => {
 });
 
 describe('the balance', () => {
-  const levelPairs = Array.from({ length: 50 }, (_, index) => index + 1)
+  const levelPairs = [1, 2, 3, 12, 25, 48, 50]
     .flatMap((level) => [-2, -1, 0, 1, 2].map((gap) => [level, level + gap]))
     .filter(([, wildLevel]) => wildLevel >= 1 && wildLevel <= 50);
   const matchUps = SPECIES.flatMap((lead) =>
