@@ -120,9 +120,11 @@ export function planAlerts(
   const noticeAt = unfit && noticeTime(unfit.scheduledFor, moment);
   const notice: Slot[] = noticeAt ? [{ kind: 'notice', at: noticeAt, rings: [] }] : [];
   return {
-    alerts: [...slots.all(), ...notice].map((slot) => ({
-      ...slot,
-      id: alertIdOf({ ...slot, sessionId: slot.rings[0]?.id ?? null }),
+    alerts: [...slots.all(), ...notice].map(({ kind, at, rings }) => ({
+      id: alertIdOf({ kind, at, sessionId: rings[0]?.id ?? null }),
+      kind,
+      at,
+      rings,
     })),
     rings: [...new Set([...next, ...fitted])],
     firstUnfitAt: unfit?.scheduledFor ?? null,

@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import type { Instant, LocalDate, LocalMonth, WallTime, Weekday } from './types';
 import { DAY, MINUTE } from './units';
 
@@ -6,9 +7,13 @@ export const WEEKDAYS: readonly Weekday[] = [0, 1, 2, 3, 4, 5, 6];
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Dates are counted in UTC, where every day has 24 hours. */
-export const utcMidnight = (date: LocalDate): Instant => Date.parse(`${date}T00:00:00Z`);
+export const utcMidnight = remembered((date: LocalDate): Instant =>
+  Date.parse(`${date}T00:00:00Z`),
+);
 
-const utcDate = (at: Instant): LocalDate => new Date(at).toISOString().slice(0, 10);
+const dateOfDay = remembered((day: number) => new Date(day * DAY).toISOString().slice(0, 10));
+
+const utcDate = (at: Instant): LocalDate => dateOfDay(Math.floor(at / DAY));
 
 export const addDays = (date: LocalDate, days: number): LocalDate =>
   utcDate(utcMidnight(date) + days * DAY);

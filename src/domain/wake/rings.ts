@@ -2,6 +2,7 @@ import { settingsOf } from '../alarms/draft';
 import { occurrencesOf } from '../alarms/occurrences';
 import { ringIdOf } from '../alarms/ringId';
 import type { Alarm, WakeSettings } from '../alarms/types';
+import { remembered } from '../remembered';
 import type { Instant, Moment } from '../time/types';
 import { MINUTE } from '../time/units';
 import { wallTimeIn } from '../time/zone';
@@ -11,8 +12,10 @@ import type { PlannedRing, RingKind, WakeSession } from './types';
 
 export const RINGS_PER_ALARM = 8;
 
-const sameSettings = (a: WakeSettings, b: WakeSettings): boolean =>
-  JSON.stringify(settingsOf(a)) === JSON.stringify(b);
+const likeness = remembered(
+  (each: WakeSettings) => JSON.stringify(settingsOf(each)),
+  new WeakMap(),
+);
 
 /** An alarm's next rings, built afresh. One that is stored and unchanged keeps its record. */
 export function comingRings(
@@ -28,10 +31,18 @@ export function comingRings(
     if (hasRung(records, id)) continue;
     const stored = records.rings[id];
     if (stored?.scheduledFor === at) {
-      rings.push(sameSettings(stored.settings, settings) ? stored : { ...stored, settings });
+      rings.push(likeness(stored.settings) === likeness(alarm) ? stored : { ...stored, settings });
     } else {
-      const origin = { kind: 'alarm', alarmId: alarm.id, parentId: null } as const;
-      rings.push({ ...origin, id, date, scheduledFor: at, settings, armed: false });
+      rings.push({
+        id,
+        kind: 'alarm',
+        alarmId: alarm.id,
+        parentId: null,
+        date,
+        scheduledFor: at,
+        settings,
+        armed: false,
+      });
     }
     if (rings.length === count) break;
   }
