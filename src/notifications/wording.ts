@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { FIRST_SOUND_ID, isBundledSoundId } from '../domain/sounds/bundled';
+import type { TimeOfDay } from '../domain/time/types';
 import { wallTimeIn } from '../domain/time/zone';
 import { formatClock } from '../i18n/format';
 import { ringTitle } from '../i18n/ringTitle';
@@ -12,17 +13,35 @@ export interface Voice {
   uses24Hours: boolean;
 }
 
-/** Words a plan's alerts. A ring's ten follow-ups read the same, so each text is made once. */
+export const isSameVoice = (a: Voice, b: Voice): boolean =>
+  a.t === b.t && a.zone === b.zone && a.uses24Hours === b.uses24Hours;
+
+/** Whether two alerts of one id would be worded the same, which is quicker to tell than to word. */
+export const readsAlike = ({ rings }: PlannedAlert, other: PlannedAlert | undefined): boolean =>
+  rings.length === other?.rings.length &&
+  rings.every(({ settings }, index) => settings === other.rings[index]?.settings);
+
+/** Words a plan's alerts. An alarm's rings and follow-ups read alike, so each text is made once. */
 export function createWording({
   t,
   zone,
   uses24Hours,
 }: Voice): (alert: PlannedAlert) => AlarmAlert {
-  const compose = ({ kind, rings }: PlannedAlert): Omit<AlarmAlert, 'id'> => {
+  const bodies = new Map<string, string>();
+  function bodyOf(kind: 'ring' | 'followUp', time: TimeOfDay): string {
+    const key = `${kind} ${time.hour}:${time.minute}`;
+    const body =
+      bodies.get(key) ?? t(`notifications.${kind}`, { time: formatClock(time, uses24Hours, t) });
+    bodies.set(key, body);
+    return body;
+  }
+
+  return ({ id, kind, rings }) => {
     const [lead] = rings;
     if (!lead || kind === 'prompt' || kind === 'notice') {
       const message = kind === 'prompt' ? 'prompt' : 'notice';
       return {
+        id,
         sessionId: lead?.id ?? null,
         title: t(`notifications.${message}.title`),
         body: t(`notifications.${message}.body`),
@@ -31,22 +50,14 @@ export function createWording({
       };
     }
     const { soundId } = lead.settings;
-    const time = formatClock(wallTimeIn(lead.scheduledFor, zone), uses24Hours, t);
     return {
+      id,
       sessionId: lead.id,
       title: [...new Set(rings.map((ring) => ringTitle(ring, t)))].join(' · '),
-      body: t(`notifications.${kind}`, { time }),
+      body: bodyOf(kind, wallTimeIn(lead.scheduledFor, zone)),
       // A notification can play only what is built into the app.
       soundId: isBundledSoundId(soundId) ? soundId : FIRST_SOUND_ID,
       vibrate: rings.some(({ settings }) => settings.vibrate),
     };
-  };
-
-  const composed = new Map<string, Omit<AlarmAlert, 'id'>>();
-  return (alert) => {
-    const key = `${alert.kind} ${alert.rings[0]?.id}`;
-    const content = composed.get(key) ?? compose(alert);
-    composed.set(key, content);
-    return { ...content, id: alert.id };
   };
 }

@@ -1,8 +1,8 @@
 import { translator } from '../../i18n/translator';
-import type { AlarmAlert } from '../../notifications/AlarmNotifier';
+import type { AlertTone } from '../../notifications/AlarmNotifier';
 import { parseAlertId } from '../../notifications/alertId';
-import type { Plan } from '../../notifications/planner';
-import { createWording } from '../../notifications/wording';
+import type { Plan, PlannedAlert } from '../../notifications/planner';
+import { createWording, isSameVoice, readsAlike, type Voice } from '../../notifications/wording';
 import type { Services } from '../../services/types/Services';
 import { selectMayNotify } from '../selectors/alarms';
 import { selectRingingSessions } from '../selectors/wake';
@@ -19,10 +19,11 @@ const succeeds = (attempt: Promise<unknown>): Promise<boolean> =>
 
 export function createScheduler({ notifier, handset }: Services): Scheduler {
   // Empty at launch, so all is submitted again: Android can list alarms that it has dropped.
-  const submitted = new Map<string, string>();
+  const submitted = new Map<string, PlannedAlert>();
   const understoodIds = new Set<string | null>();
   let listed = new Set<string>();
   let inexact = false;
+  let lastVoice: Voice | undefined;
 
   /** While records are unreadable, a notification that they might explain is left alone. */
   function cancellable(ids: readonly string[], state: State): string[] {
@@ -35,16 +36,19 @@ export function createScheduler({ notifier, handset }: Services): Scheduler {
     return ids.filter((id) => understoodIds.has(parseAlertId(id).sessionId));
   }
 
+  const hasRoomFor = (id: string): boolean => listed.has(id) || listed.size <= notifier.capacity;
+
   async function cancel(ids: readonly string[]): Promise<void> {
+    // A call that fails may still have cancelled some.
+    for (const id of ids) submitted.delete(id);
     if (ids.length > 0 && (await succeeds(notifier.cancel(ids)))) {
       for (const id of ids) listed.delete(id);
     }
   }
 
   /** Allowing exact alarms does not make exact those that were scheduled without. */
-  async function noticeExactness(alerts: readonly AlarmAlert[]): Promise<void> {
-    const tone = alerts.find(({ soundId }) => soundId !== null);
-    const obstacles = tone && (await notifier.inspect(tone).catch(() => undefined));
+  async function noticeExactness(tone: AlertTone): Promise<void> {
+    const obstacles = await notifier.inspect(tone).catch(() => undefined);
     if (!obstacles || inexact === Boolean(obstacles.inexactAlarms)) return;
     inexact = !inexact;
     submitted.clear();
@@ -53,12 +57,16 @@ export function createScheduler({ notifier, handset }: Services): Scheduler {
   return async (plan, state) => {
     const regional = handset.regionalSettings();
     const t = await translator(state.preferences.language, regional);
-    const word = createWording({ t, zone: state.phone.zone, uses24Hours: regional.uses24Hours });
+    const voice = { t, zone: state.phone.zone, uses24Hours: regional.uses24Hours };
+    if (lastVoice && !isSameVoice(voice, lastVoice)) submitted.clear();
+    lastVoice = voice;
+    const word = createWording(voice);
     const wanted = selectMayNotify(state) ? plan.alerts : [];
-    await noticeExactness(wanted.map(word));
+    if (wanted[0]) await noticeExactness(word(wanted[0]));
 
-    listed = new Set(await notifier.getScheduledIds().catch(() => listed));
-    for (const id of submitted.keys()) if (!listed.has(id)) submitted.delete(id);
+    const answer = await notifier.getScheduledIds().catch(() => null);
+    if (answer) listed = new Set(answer);
+    for (const id of submitted.keys()) if (!answer || !listed.has(id)) submitted.delete(id);
     const plannedIds = new Set(plan.alerts.map(({ id }) => id));
     const unwanted = [...listed].filter((id) => !plannedIds.has(id));
     const stale = cancellable(unwanted, state).sort(
@@ -68,16 +76,14 @@ export function createScheduler({ notifier, handset }: Services): Scheduler {
     // New alerts go in before old ones go out, so that a kill halfway never leaves silence.
     const held = new Set<string>();
     for (const planned of wanted) {
-      const alert = word(planned);
-      const content = JSON.stringify(alert);
-      const hasRoom = (): boolean => listed.has(alert.id) || listed.size <= notifier.capacity;
-      while (!hasRoom() && stale.length > 0) await cancel(stale.splice(0, 1));
-      const isDue = submitted.get(alert.id) !== content && hasRoom();
-      if (isDue && (await succeeds(notifier.schedule(alert, planned.at)))) {
-        listed.add(alert.id);
-        submitted.set(alert.id, content);
+      const { id, at } = planned;
+      while (!hasRoomFor(id) && stale.length > 0) await cancel(stale.splice(0, 1));
+      const isDue = !readsAlike(planned, submitted.get(id)) && hasRoomFor(id);
+      if (isDue && (await succeeds(notifier.schedule(word(planned), at)))) {
+        listed.add(id);
+        submitted.set(id, planned);
       }
-      if (submitted.has(alert.id)) held.add(alert.id);
+      if (submitted.has(id)) held.add(id);
     }
     // Where a new alert was refused, a ringing session's old ones are better than none.
     const ringingIds = selectRingingSessions(state).map(({ id }): string | null => id);

@@ -48,10 +48,9 @@ export function startUpkeep(store: Store, vault: Vault, services: Services): Upk
     return result;
   }
 
-  async function save(): Promise<boolean> {
+  async function save(): Promise<void> {
     const saved = await vault.save(store.getState());
     if (saved === store.getState().storage.unsaved) store.dispatch({ type: 'storage/save', saved });
-    return saved;
   }
 
   async function refresh(): Promise<void> {
@@ -93,11 +92,11 @@ export function startUpkeep(store: Store, vault: Vault, services: Services): Upk
         !selectMayNotify(planned) || pendingSnooze.sessionIds.every((id) => armedIds.has(id));
       store.dispatch({ type: 'wake/settleSnooze', armed });
     }
-    const saved = await save();
+    await save();
     if (greeting?.ready === false && greeting === store.getState().wake.greeting) {
       store.dispatch({ type: 'wake/greet' });
     }
-    if (saved) await archiveOldReports(store, vault);
+    await archiveOldReports(store, vault);
   }
 
   const stop = store.subscribe((action, before) => {

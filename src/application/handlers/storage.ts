@@ -1,6 +1,7 @@
 import { accept } from '../../domain/result';
 import type { Moment } from '../../domain/time/types';
-import { earlySessionOf, sessionOf } from '../../domain/wake/session';
+import { isOpen } from '../../domain/wake/rules';
+import { earlySessionOf, sessionOf, withEvent } from '../../domain/wake/session';
 import type { WakeSession } from '../../domain/wake/types';
 import type { VaultReading } from '../../services/types/Vault';
 import type { StorageAction } from '../actions';
@@ -22,6 +23,18 @@ const withReading = (state: State, { data, faults }: VaultReading): State => ({
   storage: { ...state.storage, loaded: true, faults },
 });
 
+/** What the sleeper did with a ring while its record was unreadable is added to that record. */
+const rejoinedSessions = (before: State, read: State): WakeSession[] =>
+  Object.values(before.sessions).flatMap((standIn) => {
+    const stored = read.sessions[standIn.id];
+    if (!stored || stored === standIn || !isOpen(stored)) return [];
+    // The record has its own first ring, and an ending follows from the outcome.
+    return standIn.events
+      .slice(1)
+      .filter(({ type }) => type !== 'missionCompleted' && type !== 'dismissed')
+      .reduce(withEvent, stored);
+  });
+
 /** Sessions that ended, and of which only the outcome was written before the app died. */
 const unwrittenSessions = (state: State, zone: string): WakeSession[] =>
   Object.values(state.rings).flatMap((ring) => {
@@ -33,7 +46,10 @@ const unwrittenSessions = (state: State, zone: string): WakeSession[] =>
 
 function load(before: State, reading: VaultReading, moment: Moment): State {
   const read = withReading(before, reading);
-  const whole = withSessions(read, unwrittenSessions(read, moment.zone));
+  const whole = withSessions(read, [
+    ...rejoinedSessions(before, read),
+    ...unwrittenSessions(read, moment.zone),
+  ]);
   return withFreshRings(withOutcomes(whole, Object.values(whole.outcomes)), moment);
 }
 

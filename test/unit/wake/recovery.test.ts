@@ -76,3 +76,25 @@ it('reports a ring that was scheduled but never stored', async () => {
     { state: 'missed', rangAt: '2026-06-01T05:00:00.000Z' },
   ]);
 });
+
+it('keeps a snooze that was asked for while its session was unreadable', async () => {
+  const app = await bedside();
+  await app.save('a');
+  await app.sleepUntil('2026-06-01T07:00');
+  app.phone.keyValues.reads.failAlways();
+  await app.sleepUntil('2026-06-01T07:01');
+  await app.snooze();
+  app.phone.keyValues.reads.heal();
+  await app.until('2026-06-01T07:03');
+  expect(app.stored('sessions')).toMatchObject([{ state: 'snoozed', snoozeCount: 1 }]);
+  expect(app.armed()[0]).toBe(instant('2026-06-01T07:06'));
+});
+
+it('submits everything again when the phone will not say what it holds', async () => {
+  const app = await bedside();
+  await app.save('a');
+  await app.phone.notifier.cancelAll();
+  app.phone.notifier.getScheduledIds = () => Promise.reject(new Error('No answer'));
+  await app.until('2026-06-01T06:02');
+  expect(app.armed()[0]).toBe(instant('2026-06-01T07:00'));
+});
