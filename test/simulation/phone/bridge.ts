@@ -26,6 +26,8 @@ interface Host {
   onFailure(kind: CallKind, subject: string): void;
 }
 
+const ENDLESS = 5000;
+
 // Asked for from a promise, a tick comes once every promise chain has run as far as it can.
 const promisesIdle = () => new Promise((resolve) => queueMicrotask(() => nextTick(resolve)));
 
@@ -68,7 +70,11 @@ export function createBridge(host: Host) {
 
     async runUntilIdle() {
       await promisesIdle();
-      for (let call; (call = queue.shift()); await promisesIdle()) carry(call);
+      for (let calls = 0; queue.length > 0; calls += 1) {
+        if (calls === ENDLESS) throw new Error(`The app never rests: ${queue[0]!.subject}`);
+        carry(queue.shift()!);
+        await promisesIdle();
+      }
     },
 
     suffer(mishaps: Mishaps) {

@@ -98,15 +98,22 @@ export function createPhone({ kind, startAt, zone, seed, traySize }: PhoneSpec) 
     }
   }
 
-  /** Lets time go by, and the app finish what each timer or alert starts. */
+  /** Lets the app finish all that it has started, and the timers that fall due meanwhile. */
+  async function settle() {
+    await bridge.runUntilIdle();
+    for (let timer; (timer = nextTimer()) && timer.atElapsed <= time.elapsed;) {
+      app!.timers.delete(timer);
+      timer.run();
+      await bridge.runUntilIdle();
+    }
+  }
+
   async function pass(ms: number, stopsEarly = () => false) {
     const end = time.elapsed + ms;
     while (time.elapsed < end && !stopsEarly()) {
-      const timer = nextTimer();
-      const untilTimer = (timer?.atElapsed ?? Infinity) - time.elapsed;
+      const untilTimer = (nextTimer()?.atElapsed ?? Infinity) - time.elapsed;
       tick(Math.max(0, Math.min(end - time.elapsed, quietUntil - time.now, untilTimer)));
-      if (timer && timer.atElapsed <= time.elapsed && app?.timers.delete(timer)) timer.run();
-      if (app?.foreground) await bridge.runUntilIdle();
+      if (app?.foreground) await settle();
     }
   }
 
@@ -135,6 +142,7 @@ export function createPhone({ kind, startAt, zone, seed, traySize }: PhoneSpec) 
     disk: createDisk(kind, bridge),
     onEvent: events.add,
     app: () => app,
+    settle,
     pass,
     kill,
     setForeground,

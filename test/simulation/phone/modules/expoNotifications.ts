@@ -15,7 +15,9 @@ export const SchedulableTriggerInputTypes = { CALENDAR: 'calendar', DATE: 'date'
 
 function call<Answer>(kind: CallKind | null, subject: string, effect: (phone: Phone) => Answer) {
   const { phone } = inHand;
-  return phone.bridge.call(kind, subject, () => effect(phone));
+  // The Swift behind the queries has no way to reject.
+  const canFail = kind !== 'query' || phone.kind === 'android';
+  return phone.bridge.call(canFail ? kind : null, subject, () => effect(phone));
 }
 
 const app = () => inHand.phone.app()!;

@@ -1,0 +1,40 @@
+// The only reasons for which a failed check of the phone's alerts is not a violation.
+import type { Ring } from './alarms';
+import { covers } from './alertChecks';
+import type { Alert, Evidence } from './evidence';
+import type { View } from './view';
+
+/** A failed cancellation takes up room, and a failed query leaves the app unsure of what is there. */
+export const schedulingFailed = ({ failures }: Evidence) =>
+  failures.has('schedule') || failures.has('cancel') || failures.has('query');
+
+export function forUnarmedRing(ring: Ring, view: View, evidence: Evidence) {
+  if (schedulingFailed(evidence) && view.notArmedRingIds.includes(ring.id)) {
+    return 'not armed, and shown so: a notification call failed';
+  }
+  if (!view.readable && !covers(evidence.alertsBefore, ring.at))
+    return 'not armed yet: storage was unreadable';
+}
+
+export function forStrayAlert({ ringId }: Alert, view: View, { failures, unfinished }: Evidence) {
+  if (failures.has('schedule') && unfinished.some(({ id }) => id === ringId)) {
+    return 'alert left behind: its replacement could not be scheduled';
+  }
+  if (failures.has('cancel') || failures.has('query')) {
+    return 'alert left behind: cancelling or listing failed';
+  }
+  if (!view.readable) return 'alert left behind: storage was unreadable';
+}
+
+export function forAbandonedSession(evidence: Evidence) {
+  if (evidence.phone.center.permission !== 'granted') return 'no follow-up: notifications were off';
+  if (schedulingFailed(evidence)) return 'no follow-up: a notification call failed';
+}
+
+export const KILLED_WHILE_OPENING = 'no follow-up: they had run out, and the launch was killed';
+
+export const CHANGE_CUT_SHORT = 'sounded after a change that a kill cut short';
+
+export const REPORT_NEVER_SAVED = 'completed, no report: the app said that it could not save';
+
+export const NEVER_RECORDED = 'sounded, no report: not recorded as armed, and gone from the tray';
