@@ -46,8 +46,8 @@ describe('the test alarm', () => {
     await press('See report');
 
     expectText('Morning report');
-    expect(screen.getByText('Rang at').parent).toHaveTextContent(/06:01:00/);
-    expect(screen.getByText('Opened at').parent).toHaveTextContent(/06:01:20/);
+    expect(screen.getByText('Rang at').parent.parent).toHaveTextContent(/06:01:00/);
+    expect(screen.getByText('Opened at').parent.parent).toHaveTextContent(/06:01:20/);
     expect(app.stored('sessions')).toMatchObject([
       {
         state: 'completed',

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GroupRow } from '../../../components/common/GroupRow';
 import { IconDisc } from '../../../components/common/IconDisc';
@@ -6,7 +6,6 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { defaultSettings } from '../../../domain/alarms/draft';
 import { defaultMission } from '../../../domain/missions/catalog';
 import type { PlannedRing } from '../../../domain/wake/types';
-import { useIsCovered } from '../../../hooks/useIsCovered';
 import { useSelector } from '../../../hooks/useSelector';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { TestAlarmRow } from '../../settings/components/TestAlarmRow';
@@ -24,14 +23,9 @@ export function UnseenGroup({ ring }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const preferences = useSelector((state) => state.preferences);
-  const covered = useIsCovered();
   const { playingId, failedId, play, stop } = useSoundSample();
   const defaults = defaultSettings(preferences);
   const { soundId, volume } = ring?.settings ?? defaults;
-
-  useEffect(() => {
-    if (covered) stop();
-  }, [covered, stop]);
 
   return (
     <RowGroup heading={t('tonight.unseen.heading')}>
