@@ -46,7 +46,7 @@ export function Sunrise({ height, headroom, children }: Props): ReactElement {
     <Sky
       colors={SKY}
       locations={[0, 0.35, 0.68, 0.85]}
-      style={{ minHeight: height + headroom }}
+      style={{ height: height + headroom }}
       aria-hidden
     >
       <Centered style={[rising, { opacity: risen }]}>
@@ -72,7 +72,7 @@ export function Sunrise({ height, headroom, children }: Props): ReactElement {
 }
 
 const Sky = styled(LinearGradient)`
-  flex-grow: 1;
+  flex-grow: 2;
   overflow: hidden;
 `;
 

@@ -60,7 +60,7 @@ const growing = (pose: Pose): Sketch => [
   shaded(oval(55, 79, 30, 25), SKY),
   patch('M78 73L88 73L92 84L79 90Z', SKY.lit),
   line('M93 68L97 69M91 75L95 78', SKY.shade),
-  put(drop(), [105, 37, 0.5, 20], [97, 45, 0.4, -10]),
+  pose === 'awake' && put(drop(), [105, 37, 0.5, 20], [97, 45, 0.4, -10]),
   put(ear(), [43, 78]),
   put(face(pose, { gap: 9, mouth: 'laugh' }), [66, 76]),
 ];
