@@ -456,7 +456,7 @@ describe('rings without a row', () => {
     await press('Nap');
     await press(/^20\s+min/);
     await app.advance(5000);
-    expect(screen.getByTestId('pending-ring')).toHaveTextContent(/NapRings at 06:2019:55/);
+    expect(screen.getByTestId('pending-ring')).toHaveTextContent(/Nap · 06:20Rings in 19:55/);
     expect([app.stored('alarms'), armed()]).toEqual([[], [instant('2026-06-01T06:20')]]);
     await press('Cancel nap');
     expect([app.stored('rings'), app.scheduled()]).toEqual([[], []]);
@@ -468,7 +468,7 @@ describe('rings without a row', () => {
     await solveQuestions(3);
     await app.advance(2000);
     await app.relaunch();
-    expect(screen.getByTestId('awake-check')).toHaveTextContent(/asked at 07:05/);
+    expect(screen.getByTestId('awake-check')).toHaveTextContent(/07:05Asks in 4:5/);
     expect(app.stored('rings')).toMatchObject([{ kind: 'recheck' }]);
     expect(armed()).toHaveLength(1);
   });

@@ -11,7 +11,7 @@ import { NoAlarms } from './components/NoAlarms';
 import { RingOutlook } from './components/RingOutlook';
 import { useAlarmSelection } from './hooks/useAlarmSelection';
 
-const EditorPane = deferred(async () => (await import('../editor/EditorPane')).EditorPane);
+const EditorPane = deferred(async () => (await import('../editor/AlarmEditorScreen')).EditorPane);
 
 export function AlarmListScreen(): ReactElement {
   const hasAlarms = useSelector((state) => selectAlarms(state).length > 0);

@@ -14,6 +14,9 @@ import { DiscardSheet } from './components/DiscardSheet';
 import { useAlarmForm, type FormScrollRef } from './hooks/useAlarmForm';
 import { useDraft } from './hooks/useDraft';
 
+// The two load as one chunk. Metro would put what two chunks share into the start-up code.
+export { EditorPane } from './EditorPane';
+
 export function AlarmEditorScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();

@@ -7,8 +7,7 @@ export const alarms: Copy['alarms'] = {
   timeLeft: 'übrig',
   alreadyUp: 'Ich bin schon auf',
   backupAdvice: 'Stell für wichtige Tage einen zweiten Wecker',
-  laterRingsOnly:
-    'Das gilt erst für spätere Weckzeiten. Der schlummernde Wecker braucht noch seine Mission.',
+  laterRingsOnly: 'Das gilt ab dem nächsten Wecken. Die Mission für dieses steht noch aus.',
   next: {
     heading: 'Nächster Wecker',
     when: '{{day}} · in {{span}}',
@@ -73,11 +72,10 @@ export const alarms: Copy['alarms'] = {
     keepOpen: 'Lass Morrowkin offen. Ohne Mitteilungen klingelt es nur bei geöffneter App.',
   },
   pending: {
-    ringsAt: 'Klingelt um {{time}}',
     cancelNap: 'Nickerchen abbrechen',
     cancelTest: 'Testwecker abbrechen',
     notArmed: 'Nicht gestellt. Lass Morrowkin offen, damit es klingeln kann.',
-    asksAt: 'Die Frage kommt um {{time}}',
+    asksIn: 'Fragt in {{span}}',
   },
   nap: {
     title: 'Mach ein Nickerchen',

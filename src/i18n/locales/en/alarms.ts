@@ -69,11 +69,10 @@ export const alarms = {
     keepOpen: 'Keep Morrowkin open. With notifications off, it can only ring on screen.',
   },
   pending: {
-    ringsAt: 'Rings at {{time}}',
     cancelNap: 'Cancel nap',
     cancelTest: 'Cancel test alarm',
     notArmed: 'Not armed. Keep Morrowkin open so that it can ring.',
-    asksAt: "You'll be asked at {{time}}",
+    asksIn: 'Asks in {{span}}',
   },
   nap: {
     title: 'Take a nap',

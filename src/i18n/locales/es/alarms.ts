@@ -72,11 +72,10 @@ export const alarms: Copy['alarms'] = {
     keepOpen: 'Deja Morrowkin abierta. Sin notificaciones, solo puede sonar en pantalla.',
   },
   pending: {
-    ringsAt: 'Suena: {{time}}',
     cancelNap: 'Cancelar siesta',
     cancelTest: 'Cancelar alarma de prueba',
     notArmed: 'Sin programar. Deja Morrowkin abierta para que pueda sonar.',
-    asksAt: 'Hora de la pregunta: {{time}}',
+    asksIn: 'Pregunta en {{span}}',
   },
   nap: {
     title: 'Échate una siesta',

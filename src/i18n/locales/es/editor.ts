@@ -3,7 +3,7 @@ import type { Copy } from '../../copy';
 export const editor: Copy['editor'] = {
   editTitle: 'Editar alarma',
   time: {
-    heading: 'Hora de la alarma',
+    heading: 'Hora',
     hour: 'Hora',
     minute: 'Minuto',
     period: 'a. m. o p. m.',

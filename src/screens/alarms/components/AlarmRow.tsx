@@ -1,4 +1,4 @@
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import { memo, useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { selectIsNotArmed } from '../../../application/selectors/alarms';
@@ -39,6 +39,7 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
   const { id, label, mission, enabled, pauseNote, skipNote, commands } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const held = useRef(false);
   const notArmed = useSelector((state) => selectIsNotArmed(state, id));
 
   const name = alarmName(props, format);
@@ -73,7 +74,15 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
             if (actionName === 'longpress') showMore();
           }}
           onPress={() => props.onEdit(id)}
-          onLongPress={showMore}
+          onLongPress={() => {
+            held.current = true;
+            showMore();
+          }}
+          onTouchEnd={(event) => {
+            // A browser would follow the lifted finger with a click, which closes the sheet again.
+            if (held.current) event.preventDefault();
+          }}
+          onTouchStart={() => (held.current = false)}
         >
           <TimeLine>
             <ClockFace time={props} resting={!enabled} />
@@ -140,6 +149,7 @@ const Details = styled.View`
 
 const Words = styled(Text)`
   flex: 1;
+  min-width: 0;
 `;
 
 const Notes = styled.View`

@@ -10,11 +10,13 @@ import type { PlannedRing } from '../../../domain/wake/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useDispatch } from '../../../hooks/useRuntime';
 import { useSelector } from '../../../hooks/useSelector';
-import { Countdown } from './Countdown';
+import { useCountdown } from '../hooks/useCountdown';
 
 interface Props {
   ring: PlannedRing;
 }
+
+const ICONS = { alarm: 'alarm', nap: 'bed', test: 'flask', recheck: 'eye' } as const;
 
 /** A ring that has no row: a nap, a test, or a "Still awake?" that has yet to be asked. */
 export function ExtraRingCard({ ring }: Props): ReactElement {
@@ -24,45 +26,31 @@ export function ExtraRingCard({ ring }: Props): ReactElement {
   const notArmed = useSelector(
     (state) => !selectMayNotify(state) || state.arming.failedRingIds.includes(ring.id),
   );
-  const title = t(`wake.untitled.${ring.kind}`);
-  const warning = notArmed && <ErrorNote message={t('alarms.pending.notArmed')} />;
+  const isCheck = ring.kind === 'recheck';
+  const at = isCheck ? promptTimeOf(ring) : ring.scheduledFor;
+  const span = useCountdown(at);
 
-  if (ring.kind === 'recheck') {
-    const asksAt = promptTimeOf(ring);
-    return (
-      <PromptRow
-        testID="awake-check"
-        icon="eye"
-        title={title}
-        detail={t('alarms.pending.asksAt', { time: format.clockAt(asksAt) })}
-        trailing={<Countdown until={asksAt} />}
-      >
-        {warning}
-      </PromptRow>
-    );
-  }
-
-  const isNap = ring.kind === 'nap';
   return (
     <PromptRow
-      testID="pending-ring"
-      icon={isNap ? 'bed' : 'flask'}
+      testID={isCheck ? 'awake-check' : 'pending-ring'}
+      icon={ICONS[ring.kind]}
       tone="solid"
-      title={title}
-      detail={t('alarms.pending.ringsAt', { time: format.clockAt(ring.scheduledFor) })}
+      title={`${t(`wake.untitled.${ring.kind}`)} · ${format.clockAt(at)}`}
+      detail={t(isCheck ? 'alarms.pending.asksIn' : 'alarms.ringsIn', { span })}
       trailing={
-        <>
-          <Countdown until={ring.scheduledFor} />
+        !isCheck && (
           <Cancel
             variant="soft"
             icon="close"
-            label={t(isNap ? 'alarms.pending.cancelNap' : 'alarms.pending.cancelTest')}
+            label={t(
+              ring.kind === 'nap' ? 'alarms.pending.cancelNap' : 'alarms.pending.cancelTest',
+            )}
             onPress={() => dispatch({ type: 'rings/cancel', id: ring.id })}
           />
-        </>
+        )
       }
     >
-      {warning}
+      {notArmed && <ErrorNote message={t('alarms.pending.notArmed')} />}
     </PromptRow>
   );
 }

@@ -19,16 +19,21 @@ import { ClockFace } from './ClockFace';
 
 const DozingLead = deferred(async () => (await import('./DozingLead')).DozingLead);
 
+/** The narrowest screens on which the time left fits on one line beside a full-sized creature. */
+const ROOMY_WIDTH = 390;
+const ROOMY_SPLIT_WIDTH = 800;
+
 export function NextRingCard(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const moment = useMoment(MINUTE);
   const commands = useAlarmCommands();
-  const { isCompact, largeText } = useLayoutSize();
+  const { width, isSplit, isCompact, largeText } = useLayoutSize();
   const ring = useSelector(selectNextRing);
   const earlyAlarmId = ring && canStartEarly(ring, moment.now) ? ring.alarmId : null;
   const time = ring && wallTimeIn(ring.scheduledFor, moment.zone);
-  const artSize = isCompact ? 84 : 112;
+  const isTight = isCompact || width < (isSplit ? ROOMY_SPLIT_WIDTH : ROOMY_WIDTH);
+  const artSize = isTight ? 88 : 112;
 
   return (
     <Hero $compact={isCompact}>
@@ -42,7 +47,7 @@ export function NextRingCard(): ReactElement {
           ) : (
             <Text variant="display">{t('alarms.next.none')}</Text>
           )}
-          <Text variant={isCompact ? 'caption' : 'label'} weight="medium" tone="quiet">
+          <Text variant={isTight ? 'caption' : 'label'} weight="medium" tone="quiet">
             {ring
               ? describeWhen(ring.scheduledFor, moment, format, t)
               : t('alarms.next.noneDetail')}

@@ -13,7 +13,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useDispatch } from '../../../hooks/useRuntime';
 import { useSelector } from '../../../hooks/useSelector';
 import { ringTitle } from '../../../i18n/ringTitle';
-import { Countdown } from './Countdown';
+import { useCountdown } from '../hooks/useCountdown';
 
 interface Props {
   session: WakeSession;
@@ -25,6 +25,7 @@ export function SnoozeCard({ session }: Props): ReactElement {
   const dispatch = useDispatch();
   const mayNotify = useSelector(selectMayNotify);
   const until = ringTimeOf(session);
+  const countdown = useCountdown(until);
 
   return (
     <Hero testID="snooze-card">
@@ -32,7 +33,10 @@ export function SnoozeCard({ session }: Props): ReactElement {
         <Text variant="overline" tone="accent">
           {t('alarms.snooze.title')}
         </Text>
-        <Countdown until={until} large />
+        <Text variant="clock">
+          {countdown}
+          <Text variant="headline" tone="quiet">{` ${t('alarms.timeLeft')}`}</Text>
+        </Text>
         <Text variant="label" weight="medium" tone="quiet">
           {t('alarms.snooze.detail', { name: ringTitle(session, t), time: format.clockAt(until) })}
         </Text>

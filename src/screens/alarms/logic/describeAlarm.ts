@@ -21,7 +21,8 @@ const dayOf = (at: Instant, moment: Moment, format: Format): string =>
 export const describeWhen = (at: Instant, moment: Moment, format: Format, t: TFunction): string =>
   t('alarms.next.when', {
     day: dayOf(at, moment, format),
-    span: format.until(at - moment.now),
+    // If the line has to break, the span stays in one piece.
+    span: format.until(at - moment.now).replace(/ /g, '\u00A0'),
   });
 
 /** "Tomorrow, 07:00" */

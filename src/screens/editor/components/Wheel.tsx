@@ -1,4 +1,12 @@
-import { useMemo, useRef, type ComponentRef, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  type ComponentRef,
+  type ReactElement,
+} from 'react';
 import { Animated, Platform, type ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { useWheel } from '../hooks/useWheel';
@@ -18,6 +26,7 @@ interface Props {
   onType?: () => void;
 }
 
+const ROWS_IN_VIEW_EACH_SIDE = 2;
 /** More than are in view, so that a fling does not outrun them. */
 const ROWS_EACH_SIDE = 7;
 
@@ -48,11 +57,19 @@ export function Wheel({
     value,
     onChange,
   });
-  const first = track.rowAt(row - ROWS_EACH_SIDE);
+  const reach = useDeferredValue(ROWS_EACH_SIDE, ROWS_IN_VIEW_EACH_SIDE);
+  const first = track.rowAt(row - reach);
   const rows = Array.from(
-    { length: track.rowAt(row + ROWS_EACH_SIDE) - first + 1 },
+    { length: track.rowAt(row + reach) - first + 1 },
     (_, index) => first + index,
   );
+
+  // One handler that never changes, so that a turn draws only the row that it brings in.
+  const onTap = useRef<(tapped: number) => void>(null);
+  useLayoutEffect(() => {
+    onTap.current = (tapped) => (tapped === row ? onType?.() : turnTo(tapped));
+  });
+  const tap = useCallback((tapped: number) => onTap.current?.(tapped), []);
 
   return (
     <Frame
@@ -85,7 +102,8 @@ export function Wheel({
         ref={scrollRef}
         {...scrollProps}
         testID="wheel-strip"
-        importantForAccessibility="no-hide-descendants"
+        aria-hidden
+        tabIndex={-1}
         nestedScrollEnabled
         scrollsToTop={false}
         // At iOS's usual rate a light flick coasts through half a day.
@@ -96,15 +114,14 @@ export function Wheel({
         contentContainerStyle={{ height: track.rowCount * ROW_HEIGHT + 2 * WHEEL_MARGIN }}
       >
         {rows.map((each) => (
-          <Slot
+          <WheelRow
             key={each}
-            style={{ top: WHEEL_MARGIN + each * ROW_HEIGHT }}
-            tabIndex={-1}
-            accessible={false}
-            onPress={() => (each === row ? onType?.() : turnTo(each))}
-          >
-            <WheelRow row={each} offset={offset} text={textOf(track.valueAt(each))} kind={kind} />
-          </Slot>
+            row={each}
+            offset={offset}
+            text={textOf(track.valueAt(each))}
+            kind={kind}
+            onTap={tap}
+          />
         ))}
       </Animated.ScrollView>
     </Frame>
@@ -116,10 +133,4 @@ const Frame = styled.View`
   height: ${WHEEL_HEIGHT}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
   ${Platform.OS === 'web' ? 'user-select: none;' : ''}
-`;
-
-const Slot = styled.Pressable`
-  position: absolute;
-  left: 0;
-  right: 0;
 `;

@@ -13,6 +13,7 @@ interface Props {
   offset: Animated.Value;
   text: string;
   kind: 'digits' | 'words';
+  onTap: (row: number) => void;
 }
 
 /** How a row looks on its way round the drum, by its distance in rows from the middle. */
@@ -24,33 +25,51 @@ const DRUM = {
   translateY: [-48, -26, -3, 0, 3, 26, 48],
 };
 
-export const WheelRow = memo(function WheelRow({ row, offset, text, kind }: Props): ReactElement {
+export const WheelRow = memo(function WheelRow({
+  row,
+  offset,
+  text,
+  kind,
+  onTap,
+}: Props): ReactElement {
   const inputRange = DRUM.distance.map((distance) => (row + distance) * ROW_HEIGHT);
   const turning = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
     offset.interpolate({ inputRange, outputRange, extrapolate: 'clamp' });
 
   return (
-    <Face
-      aria-hidden
-      style={{
-        opacity: turning(DRUM.opacity),
-        transform: [
-          { translateY: turning(DRUM.translateY) },
-          { scaleX: turning(DRUM.scaleX) },
-          { scaleY: turning(DRUM.scaleY) },
-        ],
-      }}
+    <Slot
+      style={{ top: WHEEL_MARGIN + row * ROW_HEIGHT }}
+      tabIndex={-1}
+      accessible={false}
+      onPress={() => onTap(row)}
     >
-      <Text
-        variant={kind === 'digits' ? 'clock' : 'title'}
-        maxFontSizeMultiplier={1.1}
-        numberOfLines={1}
+      <Face
+        style={{
+          opacity: turning(DRUM.opacity),
+          transform: [
+            { translateY: turning(DRUM.translateY) },
+            { scaleX: turning(DRUM.scaleX) },
+            { scaleY: turning(DRUM.scaleY) },
+          ],
+        }}
       >
-        {text}
-      </Text>
-    </Face>
+        <Text
+          variant={kind === 'digits' ? 'clock' : 'title'}
+          maxFontSizeMultiplier={1.1}
+          numberOfLines={1}
+        >
+          {text}
+        </Text>
+      </Face>
+    </Slot>
   );
 });
+
+const Slot = styled.Pressable`
+  position: absolute;
+  left: 0;
+  right: 0;
+`;
 
 const Face = styled(Animated.View)`
   height: ${ROW_HEIGHT}px;

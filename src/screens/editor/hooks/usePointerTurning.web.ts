@@ -38,6 +38,12 @@ export function usePointerTurning({
       rolled = 0;
     });
 
+    // A clicked row would take the focus, and lose it when it turns out of view.
+    on('mousedown', (event) => {
+      event.preventDefault();
+      view.parentElement?.focus({ preventScroll: true, focusVisible: false });
+    });
+
     on('pointerdown', ({ pointerType, clientY, button }) => {
       if (pointerType === 'mouse' && button === 0)
         mouse = { startY: clientY, startTop: view.scrollTop };
