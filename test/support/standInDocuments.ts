@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import type { NewDocument } from '../../src/services/types/Documents';
 import { createFaults } from './faults';
 
@@ -38,7 +37,7 @@ export function createStandInDocuments() {
     reads,
     writes,
     /** The file that the sleeper picks next. With none on offer, the picker is cancelled. */
-    offer(text: string, sizeBytes = Buffer.byteLength(text)) {
+    offer(text: string, sizeBytes = new TextEncoder().encode(text).length) {
       offers.push({ text, sizeBytes });
     },
     cancelNextSave() {

@@ -1,4 +1,4 @@
-import { Buffer } from 'node:buffer';
+import { fromByteArray, toByteArray } from 'base64-js';
 import type { PickedFile } from '../../src/services/types/SoundFiles';
 import { createFaults } from './faults';
 
@@ -13,7 +13,7 @@ export interface AudioFile {
 
 const DOCUMENT_FOLDER = 'file:///documents/';
 const USUAL_DURATION_SEC = 30;
-const DAMAGED_CONTENT = Buffer.from('damaged').toString('base64');
+const DAMAGED_CONTENT = btoa('damaged');
 
 export type StandInSoundFiles = ReturnType<typeof createStandInSoundFiles>;
 
@@ -46,7 +46,7 @@ export function createStandInSoundFiles() {
       cached.set(offer.file.uri, offer.content);
       return offer.file;
     },
-    readBytes: async (file: PickedFile) => Buffer.from(read(cached, file.uri), 'base64'),
+    readBytes: async (file: PickedFile) => toByteArray(read(cached, file.uri)),
     async keep(file: PickedFile, fileName: string) {
       const fileUri = await writeBase64(fileName, read(cached, file.uri));
       cached.delete(file.uri);
@@ -68,11 +68,11 @@ export function createStandInSoundFiles() {
     /** The file that the sleeper picks next. With none on offer, the picker is cancelled. */
     offer({
       name = 'alarm.wav',
-      bytes = Buffer.from(`RIFF....WAVE${offered}`),
+      bytes = new TextEncoder().encode(`RIFF....WAVE${offered}`),
       sizeBytes = bytes.length,
       durationSec = USUAL_DURATION_SEC,
     }: AudioFile = {}) {
-      const content = Buffer.from(bytes).toString('base64');
+      const content = fromByteArray(bytes);
       durations.set(content, durationSec);
       offers.push({ file: { uri: `file:///cache/${++offered}`, name, sizeBytes }, content });
     },
