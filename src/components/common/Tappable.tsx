@@ -9,7 +9,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
 }
 
 const PRESSED_SCALE = 0.96;
-const DIMMED = { opacity: 0.45 };
+const DISABLED_OPACITY = 0.45;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export function Tappable({
@@ -21,20 +21,20 @@ export function Tappable({
 }: TappableProps): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
   const reducedMotion = useReducedMotion();
-  const feedback = useMemo(
-    () =>
-      reducedMotion
-        ? { opacity: scale.interpolate({ inputRange: [PRESSED_SCALE, 1], outputRange: [0.6, 1] }) }
-        : { transform: [{ scale }] },
-    [reducedMotion, scale],
-  );
+  const opacity = pressableProps.disabled ? DISABLED_OPACITY : 1;
+  const feedback = useMemo(() => {
+    if (!reducedMotion) return { transform: [{ scale }], ...(opacity < 1 && { opacity }) };
+    // Once an opacity has been animated, iOS ignores a plain one.
+    const outputRange = [0.6 * opacity, opacity];
+    return { opacity: scale.interpolate({ inputRange: [PRESSED_SCALE, 1], outputRange }) };
+  }, [reducedMotion, scale, opacity]);
 
   return (
     <AnimatedPressable
       role={role}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? clickOnSpace : undefined}
       {...pressableProps}
-      style={[style, feedback, pressableProps.disabled ? DIMMED : null]}
+      style={[style, feedback]}
       onPressIn={(event) => {
         glide(scale, PRESSED_SCALE, DURATION.quick).start();
         onPressIn?.(event);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { ColorToken } from '../../theme/theme';
 import { useTypeStyle, type FontWeight, type TextVariant } from '../../theme/typography';
@@ -22,6 +22,9 @@ const GROWTH_LIMITS: Partial<Record<TextVariant, number>> = {
 
 const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
 
+/** A phone shrinks type but not its line, so a line that rounding has made too tall ends at 4 pt. */
+const SHRINKABLE: TextStyle | null = Platform.OS === 'web' ? null : { lineHeight: undefined };
+
 export function Text({
   variant = 'body',
   tone = 'text',
@@ -37,7 +40,13 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={GROWTH_LIMITS[variant]}
       {...textProps}
-      style={[typeStyle, { color: colors[tone], textAlign: align }, tabular && TABULAR, style]}
+      style={[
+        typeStyle,
+        { color: colors[tone], textAlign: align },
+        tabular && TABULAR,
+        textProps.adjustsFontSizeToFit && SHRINKABLE,
+        style,
+      ]}
     />
   );
 }
