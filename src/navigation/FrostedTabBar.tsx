@@ -1,6 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, type ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Icon } from '../components/common/Icon';
 import { Tappable } from '../components/common/Tappable';
@@ -10,13 +11,17 @@ import { TAB_ICONS } from '../components/layout/tabIcons';
 import { NewAlarmButton, PLUS_SIZE } from './NewAlarmButton';
 import type { TabRoutes } from './routes';
 
+// VoiceOver knows a tab only as the child of a tab bar, which must be a view of its own.
+const AS_TAB_BAR: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar', collapsable: false } : { role: 'tablist' };
+
 export function FrostedTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   return (
     <Bar style={{ paddingBottom: insets.bottom }}>
       <Glass>
         <TabBarFrost />
       </Glass>
-      <Tabs role="tablist">
+      <Tabs {...AS_TAB_BAR}>
         {state.routes.map(({ key, name }, index) => (
           <Fragment key={key}>
             {index === state.routes.length / 2 && <RoomForPlus />}

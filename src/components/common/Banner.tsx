@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { css, styled } from 'styled-components/native';
+import { useSpokenAlert } from '../../hooks/useSpokenAlert';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Tappable } from './Tappable';
@@ -28,6 +29,7 @@ export function Banner({
   const isDanger = tone === 'danger';
   const ink = isDanger ? 'onDanger' : 'text';
   const iconTone = isDanger ? 'onDanger' : 'accent';
+  useSpokenAlert(isDanger && !onPress ? (title ?? message) : null);
   const content = (
     <>
       <Line $centered={!title}>

@@ -1,7 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
-import { announce } from '../../hooks/announce';
+import { useSpokenAlert } from '../../hooks/useSpokenAlert';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -11,10 +10,7 @@ interface Props {
 
 /** What is wrong with an input, shown beside it and spoken when it appears. */
 export function ErrorNote({ message }: Props): ReactElement {
-  useEffect(() => {
-    // A browser speaks an alert by itself.
-    if (Platform.OS !== 'web') announce(message);
-  }, [message]);
+  useSpokenAlert(message);
 
   return (
     <Line>

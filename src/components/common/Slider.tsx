@@ -1,8 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Platform, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import { clamp, type Bounds } from '../../domain/bounds';
 import { DURATION, glide } from '../../theme/motion';
+import { adjustActions } from './adjustActions';
 import { RowText } from './RowText';
 import { Text } from './Text';
 
@@ -32,6 +34,7 @@ export function Slider({
   format = String,
   style,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const { min, max } = bounds;
   const share = (clamp(value, bounds) - min) / (max - min);
   const nudge = step * Math.max(1, Math.round((max - min) / step / NUDGES));
@@ -114,7 +117,7 @@ export function Slider({
         aria-valuemax={max}
         aria-valuenow={value}
         aria-valuetext={format(value)}
-        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        accessibilityActions={adjustActions(label, t)}
         onAccessibilityAction={({ nativeEvent }) =>
           settle(commands[nativeEvent.actionName] ?? value)
         }

@@ -16,6 +16,8 @@ export function PageScroll({ wide, contentContainerStyle, ...scrollProps }: Prop
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      // On iOS a slider cannot hold the page still under a thumb.
+      directionalLockEnabled
       // A page of plain text has nothing else by which a keyboard could scroll it.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
       {...scrollProps}

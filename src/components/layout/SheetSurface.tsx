@@ -59,6 +59,8 @@ export function SheetSurface({ open, onClose, title, children }: SheetProps): Re
       role="dialog"
       aria-modal
       aria-label={title}
+      // A phone would flatten this view away, and VoiceOver's escape gesture with it.
+      collapsable={false}
       onAccessibilityEscape={onClose}
     >
       <GestureHandlerRootView>
@@ -90,6 +92,8 @@ export function SheetSurface({ open, onClose, title, children }: SheetProps): Re
           >
             <BottomSheetScrollView
               keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              directionalLockEnabled
               contentContainerStyle={{
                 gap: space.md,
                 paddingTop: space.xs,
