@@ -53,7 +53,7 @@ describe('Your data', () => {
     app.phone.documents.offer('{"format":"morrowkin-backup","version":2}');
     await press(app, /Restore /);
     expect(screen.getByText(/A newer version.*Nothing was changed/)).toBeOnTheScreen();
-    await press(app, 'OK');
+    await press(app, 'Got it');
 
     await app.advanceTo('2026-06-01T06:01');
     await app.dispatch({ type: 'wake/snooze', sessionId: 'alarm-1@2026-06-01T06:01' });

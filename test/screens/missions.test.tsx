@@ -220,7 +220,7 @@ describe('fallbacks', () => {
     const app = await startMission('walking', { prepare });
     await app.advance(2000);
     await app.advance(2000);
-    expect(note()).toHaveTextContent(/Motion can't be sensed/);
+    expect(note()).toHaveTextContent(/Motion can’t be sensed/);
     await solveQuestions(3);
     await expectCompleted(app, 'arithmetic');
     expect(detailsOf(app, 'missionStarted')).toEqual([
@@ -235,9 +235,9 @@ describe('fallbacks', () => {
     await app.advance(40_000);
     await app.perform(() => app.phone.motion.shake());
     await app.advance(44_000);
-    expect(screen.queryByText("Can't do this now")).toBeNull();
+    expect(screen.queryByText('Can’t do this now')).toBeNull();
     await app.advance(1000);
-    await press("Can't do this now");
+    await press('Can’t do this now');
     await solveQuestions(5);
     await expectCompleted(app, 'arithmetic');
     expect(detailsOf(app, 'missionStarted')).toEqual(['shake', 'arithmetic:cannotDo']);
@@ -247,7 +247,7 @@ describe('fallbacks', () => {
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true);
     await startMission('colorTile');
     jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
-    await press("Can't do this now");
+    await press('Can’t do this now');
     expect(progress()).toHaveTextContent('0 of 5');
   });
 

@@ -35,7 +35,7 @@ test('a report gives its times, phases and comparison, and is deleted with undo'
   await choose(app, 'button', /May 31/);
   expect(screen.getByText('Up in 6 min')).toBeOnTheScreen();
   expect(screen.getByLabelText('Ringing 25 s, Snoozing 5 min, Mission 35 s')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Time taken: 0:35')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Mission time: 0:35')).toBeOnTheScreen();
   expect(screen.getByText('About as fast as usual')).toBeOnTheScreen();
   expect(screen.getAllByTestId('timeline-event')[6]).toHaveTextContent(
     /Failed attempt07:05:40Wrong answer\+15\ss/,

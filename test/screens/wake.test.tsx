@@ -65,7 +65,7 @@ test('a snooze that cannot be scheduled keeps ringing and says why', async () =>
   const app = await renderApp({ alarms: [DAILY], openAt: RINGING });
   app.phone.notifier.scheduling.failAlways();
   await tap(app, 'Snooze');
-  expect(screen.getByText(/would not schedule the next ring/)).toBeOnTheScreen();
+  expect(screen.getByText(/wouldn’t schedule the next ring/)).toBeOnTheScreen();
   expect(app.phone.speaker.isAudible()).toBe(true);
 });
 

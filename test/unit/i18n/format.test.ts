@@ -80,12 +80,12 @@ describe('lengths of time', () => {
   });
 
   it.each([
-    [0, '0 s'],
-    [45 * SECOND, '45 s'],
-    [200 * SECOND, '3 min 20 s'],
-    [HOUR + 30 * SECOND, '1 h'],
-    [7 * HOUR + 5 * MINUTE, '7 h 5 min'],
-    [2 * DAY + 3 * HOUR + MINUTE, '2 d 3 h'],
+    [0, '0\u00a0s'],
+    [45 * SECOND, '45\u00a0s'],
+    [200 * SECOND, '3\u00a0min 20\u00a0s'],
+    [HOUR + 30 * SECOND, '1\u00a0h'],
+    [7 * HOUR + 5 * MINUTE, '7\u00a0h 5\u00a0min'],
+    [2 * DAY + 3 * HOUR + MINUTE, '2\u00a0d 3\u00a0h'],
   ])('%i ms is a span of %s', async (ms, text) => {
     expect((await formatFor()).span(ms)).toBe(text);
   });
@@ -93,10 +93,10 @@ describe('lengths of time', () => {
   it('rounds the time left up, and never to nothing', async () => {
     const { until } = await formatFor();
     expect([0, SECOND, MINUTE + 1, HOUR - SECOND].map(until)).toEqual([
-      '1 min',
-      '1 min',
-      '2 min',
-      '1 h',
+      '1\u00a0min',
+      '1\u00a0min',
+      '2\u00a0min',
+      '1\u00a0h',
     ]);
   });
 });

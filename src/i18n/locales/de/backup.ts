@@ -3,7 +3,7 @@ import type { Copy } from '../../copy';
 export const backup: Copy['backup'] = {
   heading: 'Deine Daten',
   footnote: 'Neues Handy? Hier sichern, dort wiederherstellen.',
-  understood: 'OK',
+  understood: 'Verstanden',
   waiting: 'Ein Wecker schlummert. Wiederherstellen und Löschen geht erst nach seiner Mission.',
   unexpected: 'Etwas ist schiefgelaufen. Starte die App neu und versuche es erneut.',
   sessionOpen: 'Ein Wecker wartet noch auf dich. Schließe zuerst seine Mission ab.',

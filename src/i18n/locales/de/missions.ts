@@ -15,7 +15,7 @@ export const missions: Copy['missions'] = {
     numberOrder: 'Tippe verstreute Zahlen der Reihe nach an.',
     walking: 'Steh auf und lauf dich wach.',
     shake: 'Schüttle dein Handy, bis der Wecker aufgibt.',
-    battle: 'Besiege eine wilde Kreatur und lass deine wachsen.',
+    battle: 'Besiege ein wildes Wesen und lass deines wachsen.',
   },
   expect: {
     arithmetic: {
@@ -46,11 +46,11 @@ export const missions: Copy['missions'] = {
     shakes: 'Anzahl',
   },
   amounts: {
-    questions_one: '{{count}} Aufgabe',
-    questions_other: '{{count}} Aufgaben',
+    questions_one: '{{count}}\u00a0Aufgabe',
+    questions_other: '{{count}}\u00a0Aufgaben',
     grid: '{{size}} × {{size}}',
-    rounds_one: '{{count}} Runde',
-    rounds_other: '{{count}} Runden',
+    rounds_one: '{{count}}\u00a0Runde',
+    rounds_other: '{{count}}\u00a0Runden',
     numbers: '{{count}} Zahlen',
     steps: '{{count}} Schritte',
     shakes: '{{count}}-mal',

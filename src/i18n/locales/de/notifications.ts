@@ -9,6 +9,6 @@ export const notifications: Copy['notifications'] = {
   },
   notice: {
     title: 'Öffne Morrowkin, damit deine Wecker gestellt bleiben',
-    body: 'Dein Telefon merkt sich nur wenige Weckzeiten. Beim Öffnen stellt die App die nächsten.',
+    body: 'Dein Handy merkt sich nur wenige Weckzeiten. Beim Öffnen stellt die App die nächsten.',
   },
 };

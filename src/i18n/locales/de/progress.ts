@@ -13,7 +13,7 @@ export const progress: Copy['progress'] = {
   share: '{{done}} von {{total}}',
   egg: {
     title: 'Da regt sich was',
-    message: 'Wach mit einem Kampf auf, dann schlüpft deine erste Kreatur.',
+    message: 'Wach mit einem Kampf auf, dann schlüpft dein erstes Wesen.',
   },
   roster: 'Deine Wesen',
   lead: 'Führt an',

@@ -2,7 +2,7 @@ import type { Copy } from '../../copy';
 
 export const settings: Copy['settings'] = {
   backupAlarm: {
-    title: 'Stell einen Ersatzwecker',
+    title: 'Stell einen zweiten Wecker',
     detail:
       'Stell für wichtige Morgen auch die Uhr-App. Sieh nach, was einen Wecker verstummen lässt.',
   },
@@ -33,7 +33,7 @@ export const settings: Copy['settings'] = {
     heading: 'Standard fürs Schlummern',
     allow: 'Schlummern erlauben',
     length: 'Dauer',
-    limit: 'Höchstzahl',
+    limit: 'Maximale Anzahl',
     footnote: 'Neue Wecker starten mit diesen Werten. Bestehende behalten ihre eigenen.',
   },
   appearance: {
@@ -50,7 +50,7 @@ export const settings: Copy['settings'] = {
   version: 'Morrowkin {{version}}',
   privacy: 'Funktioniert offline und ohne Konto.',
   silencers: {
-    title: 'Ersatzwecker',
+    title: 'Zweiter Wecker',
     link: 'Was Wecker verstummen lässt',
     advice: 'Flug, Prüfung, erster Tag? Stell zwei Wecker.',
     why: 'Morrowkin hat weniger Systemrechte als die eingebaute Uhr. Wenn es wirklich darauf ankommt, stell auch dort einen Wecker.',

@@ -1,7 +1,7 @@
 import type { Copy } from '../../copy';
 
 export const sounds: Copy['sounds'] = {
-  title: 'Weckton',
+  title: 'Ton',
   bundled: 'Mitgeliefert',
   imported: 'Deine Töne',
   names: {
@@ -39,9 +39,9 @@ export const sounds: Copy['sounds'] = {
     notAudio:
       '„{{name}}“ ist keine Audiodatei, die Morrowkin nutzen kann. Wähle MP3, M4A, AAC, WAV, FLAC oder Ogg.',
     damaged:
-      '„{{name}}“ ist beschädigt, oder dieses Gerät spielt das Format nicht ab. Versuch es mit einer anderen Kopie oder einer MP3.',
+      '„{{name}}“ ist beschädigt, oder dieses Gerät spielt das Format nicht ab. Versuche es mit einer anderen Kopie oder einer MP3.',
     notCopied:
-      'Die Datei ließ sich nicht kopieren. Prüfe, ob sie heruntergeladen und genug Speicher frei ist, und versuch es noch einmal.',
+      'Die Datei ließ sich nicht kopieren. Prüfe, ob sie heruntergeladen und genug Speicher frei ist, und versuche es erneut.',
     listUnreadable:
       'Deine Töne ließen sich nicht lesen, daher kann kein neuer gespeichert werden. Starte Morrowkin neu oder aktualisiere die App.',
   },

@@ -19,9 +19,9 @@ export const tonight: Copy['tonight'] = {
   setAlarm: 'Wecker stellen',
   prompt: 'Dein nächster Wecker weckt dich vielleicht nicht. Zum Beheben tippen.',
   checked: 'Geprüft und in Ordnung',
-  armedThrough: 'Geplant bis {{date}}, {{time}}',
+  armedThrough: 'Gestellt bis {{date}}, {{time}}',
   allArmed: 'Das sind alle Weckzeiten, die du gestellt hast.',
-  armMore: 'Bei jedem Öffnen plant die App weiter voraus.',
+  armMore: 'Bei jedem Öffnen stellt die App weitere.',
   unseen: {
     heading: 'Selbst anhören',
     play: 'Tontest abspielen',
@@ -34,7 +34,7 @@ export const tonight: Copy['tonight'] = {
   },
   concerns: {
     notificationsOff: {
-      problem: 'Mitteilungen sind nicht erlaubt',
+      problem: 'Mitteilungen sind aus',
       effect: 'Wecker klingeln nur, solange Morrowkin geöffnet ist.',
       fix: 'Mitteilungen erlauben',
       cleared: 'Mitteilungen sind erlaubt',

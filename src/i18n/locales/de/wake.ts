@@ -7,8 +7,8 @@ export const wake: Copy['wake'] = {
   snoozesLeft_one: '{{minutes}} Min. · letztes Mal',
   snoozesLeft_other: '{{minutes}} Min. · noch {{count}}-mal',
   snoozeFailed:
-    'Das Telefon konnte das nächste Klingeln nicht planen, darum klingelt es weiter. Versuch es noch einmal.',
-  keepOpen: 'Mitteilungen sind aus. Lass die App offen, sonst kann sie nicht wieder klingeln.',
+    'Das Handy konnte das nächste Klingeln nicht planen, darum klingelt es weiter. Versuche es erneut.',
+  keepOpen: 'Mitteilungen sind aus. Lass Morrowkin offen, sonst kann es nicht wieder klingeln.',
   alsoRinging: 'Klingelt auch: {{labels}}',
   recheck: 'Du hast auf „Noch wach?“ nicht geantwortet',
   announceRing: '{{title}} klingelt',

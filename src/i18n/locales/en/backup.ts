@@ -1,7 +1,7 @@
 export const backup = {
   heading: 'Your data',
   footnote: 'Moving to a new phone? Back up here, then restore there.',
-  understood: 'OK',
+  understood: 'Got it',
   waiting: 'An alarm is snoozed. Finish its mission before you restore or delete.',
   unexpected: 'Something went wrong. Reopen the app and try again.',
   sessionOpen: 'An alarm is still waiting for you. Finish its mission first.',

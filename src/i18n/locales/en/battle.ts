@@ -7,7 +7,7 @@ export const battle = {
     plain: 'A fair hit for {{damage}}',
     weak: 'A feeble hit for {{damage}}',
   },
-  reply: "{{wild}}'s {{move}} hits for {{damage}}.",
+  reply: '{{wild}}’s {{move}} hits for {{damage}}.',
   won: 'You win!',
   wonDetail: '{{wild}} curls up for a nap.',
   lost: '{{lead}} dozed off',

@@ -18,13 +18,13 @@ export const tonight = {
   prompt: 'Your next alarm may not wake you. Tap to fix it.',
   checked: 'Checked and in order',
   armedThrough: 'Armed through {{date}}, {{time}}',
-  allArmed: 'That is every ring you have set.',
+  allArmed: 'That’s every ring you have set.',
   armMore: 'Each time you open the app, it arms more.',
   unseen: {
     heading: 'Check by ear',
     play: 'Play a sound test',
     stop: 'Stop the sound test',
-    failed: 'This alarm’s sound could not be played.',
+    failed: 'This alarm’s sound couldn’t be played.',
     android:
       'Morrowkin can’t see your volume. This plays at the media volume; a test alarm on a locked phone checks the alarm volume.',
     ios: 'Morrowkin can’t see the silent switch or your volume. This plays even on silent; a test alarm on a locked phone checks the switch.',
@@ -32,7 +32,7 @@ export const tonight = {
   },
   concerns: {
     notificationsOff: {
-      problem: 'Notifications are not allowed',
+      problem: 'Notifications are off',
       effect: 'Alarms ring only while Morrowkin is open.',
       fix: 'Allow notifications',
       cleared: 'Notifications are allowed',
@@ -79,8 +79,8 @@ export const tonight = {
       cleared: 'Notifications are shown',
     },
     unanswered: {
-      problem: 'Some settings could not be read',
-      effect: 'The phone did not say how it will deliver notifications.',
+      problem: 'Some settings couldn’t be read',
+      effect: 'The phone didn’t say how it will deliver notifications.',
       fix: 'Check again',
     },
     silentAlarm: {

@@ -4,10 +4,10 @@ export const wake = {
   snooze: 'Snooze',
   snoozesLeft_one: '{{minutes}} min · last one',
   snoozesLeft_other: '{{minutes}} min · {{count}} left',
-  snoozeFailed: 'The phone would not schedule the next ring, so this one keeps going. Try again.',
-  keepOpen: 'Notifications are off. Keep the app open, or it cannot ring again.',
+  snoozeFailed: 'The phone wouldn’t schedule the next ring, so this one keeps going. Try again.',
+  keepOpen: 'Notifications are off. Keep Morrowkin open, or it can’t ring again.',
   alsoRinging: 'Also ringing: {{labels}}',
-  recheck: 'You did not answer “Still awake?”',
+  recheck: 'You didn’t answer “Still awake?”',
   announceRing: '{{title}} is ringing',
   mute: {
     quiet: 'Quiet while you work',

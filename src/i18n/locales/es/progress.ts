@@ -40,7 +40,7 @@ export const progress: Copy['progress'] = {
     growth: 'Crecimiento',
     formReached: 'Forma del nivel {{level}}, alcanzada',
     formAhead: 'Forma del nivel {{level}}, aún sin alcanzar',
-    moves: 'Movimientos',
+    moves: 'Ataques',
     matchUps: 'En combate',
     strongAgainst: 'Fuerte contra',
     weakAgainst: 'Débil contra',

@@ -9,7 +9,7 @@ export const storage: Copy['storage'] = {
     settings: 'tus ajustes',
   },
   unreadable: {
-    title: 'No pudimos leer {{parts}}',
+    title: 'Morrowkin no pudo leer {{parts}}',
     message: 'No se borró nada, pero no podrás guardar cambios ahí hasta que se pueda abrir.',
   },
   newer: {

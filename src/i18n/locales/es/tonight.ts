@@ -34,7 +34,7 @@ export const tonight: Copy['tonight'] = {
   },
   concerns: {
     notificationsOff: {
-      problem: 'Las notificaciones no están permitidas',
+      problem: 'Notificaciones desactivadas',
       effect: 'Las alarmas solo suenan con Morrowkin abierta.',
       fix: 'Permitir notificaciones',
       cleared: 'Notificaciones permitidas',

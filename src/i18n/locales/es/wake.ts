@@ -13,7 +13,7 @@ export const wake: Copy['wake'] = {
   snoozesLeft_other: '{{minutes}} min · quedan {{count}}',
   snoozeFailed:
     'El teléfono no pudo programar el siguiente aviso, así que sigue sonando. Inténtalo de nuevo.',
-  keepOpen: 'Las notificaciones están desactivadas. Deja la app abierta o no volverá a sonar.',
+  keepOpen: 'Las notificaciones están desactivadas. Deja Morrowkin abierta o no volverá a sonar.',
   alsoRinging: 'También suena: {{labels}}',
   recheck: 'No respondiste a «¿Sigues en pie?»',
   announceRing: 'Está sonando: {{title}}',
