@@ -86,9 +86,7 @@ const TabButton = memo(function TabButton({ routeKey, tab, active, navigation }:
 const Bar = styled.View`
   position: absolute;
   bottom: 0;
-  align-self: center;
   width: 100%;
-  max-width: ${({ theme }) => theme.size.column}px;
 `;
 
 const Glass = styled.View`
@@ -105,6 +103,9 @@ const Glass = styled.View`
 `;
 
 const Tabs = styled.View`
+  align-self: center;
+  width: 100%;
+  max-width: ${({ theme }) => theme.size.column}px;
   height: ${({ theme }) => theme.size.tabBar}px;
   flex-direction: row;
   padding: 0 ${({ theme }) => theme.space.xs}px;

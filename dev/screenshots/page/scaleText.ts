@@ -16,9 +16,11 @@ function enlarged(props: TextProps, fontScale: number): TextProps {
 }
 
 function shrinkToFit(element: HTMLElement, fullSize: number) {
+  const text = new Range();
+  text.selectNodeContents(element);
   for (let size = fullSize; size > 4; size -= 0.5) {
     element.style.fontSize = `${size}px`;
-    if (element.scrollWidth <= element.clientWidth) return;
+    if (text.getBoundingClientRect().width <= element.getBoundingClientRect().width + 0.01) return;
   }
 }
 
@@ -36,7 +38,7 @@ export function scaleText(fontScale: number) {
     const { render } = component;
     component.render = function ScaledText(props, ref) {
       const scaled = enlarged(props, fontScale);
-      const { fontSize = 14 } = StyleSheet.flatten(scaled.style) ?? {};
+      const { fontSize = 14, fontFamily } = StyleSheet.flatten(scaled.style) ?? {};
       const keepFitting = useCallback(
         (element: HTMLElement | null) => {
           if (!element) return;
@@ -44,7 +46,8 @@ export function scaleText(fontScale: number) {
           new ResizeObserver(fit).observe(element);
           new MutationObserver(fit).observe(element, { characterData: true, subtree: true });
         },
-        [fontSize],
+        // eslint-disable-next-line react-hooks/exhaustive-deps -- another weight needs another fit
+        [fontSize, fontFamily],
       );
       return render(scaled, props.adjustsFontSizeToFit ? keepFitting : ref);
     };

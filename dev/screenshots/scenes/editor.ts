@@ -23,13 +23,7 @@ export const editor: Scenes = {
   'editor-new': { steps: [create] },
   'editor-existing': { setup: LIVED_IN, steps: [pressTestId('alarm-row')], scrolls: true },
   'editor-typed-time': {
-    steps: [
-      create,
-      press('editor.time.type'),
-      fill('editor.time.minute', '75'),
-      press('common.save'),
-      raiseKeyboard,
-    ],
+    steps: [create, press('editor.time.type'), fill('editor.time.minute', '75'), raiseKeyboard],
   },
   'editor-label': { steps: [create, fill('editor.label.heading', LONGEST_LABEL), raiseKeyboard] },
   'editor-extras': { steps: [...unfold, flip('wake.untitled.recheck')], scrolls: true },

@@ -33,5 +33,6 @@ export const settings: Scenes = {
       onPhone(({ handset }) => Object.assign(handset, { regionalSettings: null })),
       openSettings,
     ],
+    scrolls: true,
   },
 };

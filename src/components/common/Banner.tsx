@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { css, styled } from 'styled-components/native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSpokenAlert } from '../../hooks/useSpokenAlert';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -26,6 +27,7 @@ export function Banner({
   onPress,
   ...viewProps
 }: Props): ReactElement {
+  const { largeText } = useLayoutSize();
   const isDanger = tone === 'danger';
   const ink = isDanger ? 'onDanger' : 'text';
   const iconTone = isDanger ? 'onDanger' : 'accent';
@@ -33,10 +35,12 @@ export function Banner({
   const content = (
     <>
       <Line $centered={!title}>
-        <Icon
-          name={icon ?? (isDanger ? 'warning' : 'information-circle-outline')}
-          tone={iconTone}
-        />
+        {!largeText && (
+          <Icon
+            name={icon ?? (isDanger ? 'warning' : 'information-circle-outline')}
+            tone={iconTone}
+          />
+        )}
         <Words>
           {title ? (
             <Text variant="label" tone={ink}>

@@ -38,7 +38,7 @@ export function GroupRow({
   const ink = tone === 'danger' ? 'error' : undefined;
   const content = (
     <>
-      {icon && <Icon name={icon} tone={ink} />}
+      {icon && !largeText && <Icon name={icon} tone={ink} />}
       <RowText
         label={label}
         detail={largeText ? [value, detail].filter(Boolean).join('\n') : detail}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import { addMonths, datesOfMonth, weekdayOf } from '../../domain/time/calendar';
 import type { LocalDate, LocalMonth } from '../../domain/time/types';
@@ -64,7 +64,7 @@ export function MonthGrid({
   };
 
   return (
-    <View style={style}>
+    <Grid style={style}>
       <Heading>
         <IconButton
           icon="chevron-back"
@@ -90,9 +90,16 @@ export function MonthGrid({
       {weeks.map((week, index) => (
         <Week key={index}>{week.map(cell)}</Week>
       ))}
-    </View>
+    </Grid>
   );
 }
+
+/** On a narrow phone it reaches into its parent's padding, so that each day is a full target. */
+const Grid = styled.View`
+  align-self: center;
+  width: 100%;
+  min-width: ${({ theme }) => 7 * theme.size.target}px;
+`;
 
 const Week = styled.View`
   flex-direction: row;

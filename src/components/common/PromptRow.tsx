@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { Card, TappableCard } from './Card';
 import type { Emphasis } from './emphasis';
 import { Icon, type IconName } from './Icon';
@@ -26,10 +27,12 @@ export function PromptRow({
   children,
   ...viewProps
 }: Props): ReactElement {
+  const { largeText } = useLayoutSize();
   const content = (
     <>
+      {largeText && tone === 'danger' && <IconDisc icon={icon} tone={tone} />}
       <Line>
-        <IconDisc icon={icon} tone={tone} />
+        {!largeText && <IconDisc icon={icon} tone={tone} />}
         <RowText label={title} detail={detail} />
         {trailing ?? (onPress && <Icon name="chevron-forward" size={18} tone="quiet" />)}
       </Line>

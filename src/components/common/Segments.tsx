@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { Animated, type ViewProps } from 'react-native';
-import { styled } from 'styled-components/native';
+import { css, styled } from 'styled-components/native';
 import { useGlide } from '../../hooks/useGlide';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { Tappable } from './Tappable';
@@ -11,6 +11,8 @@ interface Props<Value> extends Pick<ViewProps, 'style'> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For a choice within another. */
+  minor?: boolean;
 }
 
 const INSET = 3;
@@ -20,6 +22,7 @@ export function Segments<Value extends string | number>({
   options,
   value,
   onChange,
+  minor = false,
   style,
 }: Props<Value>): ReactElement {
   const { largeText: stacked } = useLayoutSize();
@@ -38,7 +41,10 @@ export function Segments<Value extends string | number>({
       $stacked={stacked}
     >
       {slides && (
-        <Thumb style={{ width, transform: [{ translateX: Animated.multiply(position, width) }] }} />
+        <Thumb
+          $minor={minor}
+          style={{ width, transform: [{ translateX: Animated.multiply(position, width) }] }}
+        />
       )}
       {options.map((option, index) => (
         <Segment
@@ -47,9 +53,14 @@ export function Segments<Value extends string | number>({
           aria-checked={index === chosenIndex}
           onPress={() => onChange(option.value)}
           $stacked={stacked}
+          $minor={minor}
           $filled={index === chosenIndex && !slides}
         >
-          <Text variant="label" align="center" tone={index === chosenIndex ? 'onControl' : 'text'}>
+          <Text
+            variant="label"
+            align="center"
+            tone={index === chosenIndex && !minor ? 'onControl' : 'text'}
+          >
             {option.label}
           </Text>
         </Segment>
@@ -65,20 +76,26 @@ const Track = styled.View<{ $stacked: boolean }>`
   background-color: ${({ theme }) => theme.colors.well};
 `;
 
-const Thumb = styled(Animated.View)`
+const chosenLook = css<{ $minor: boolean }>`
+  background-color: ${({ theme, $minor }) => ($minor ? theme.colors.card : theme.colors.control)};
+  border-width: ${({ $minor }) => ($minor ? 1 : 0)}px;
+  border-color: ${({ theme }) => theme.colors.outline};
+`;
+
+const Thumb = styled(Animated.View)<{ $minor: boolean }>`
   position: absolute;
   top: ${INSET}px;
   bottom: ${INSET}px;
   left: ${INSET}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
-  background-color: ${({ theme }) => theme.colors.control};
+  ${chosenLook}
 `;
 
-const Segment = styled(Tappable)<{ $stacked: boolean; $filled: boolean }>`
+const Segment = styled(Tappable)<{ $stacked: boolean; $filled: boolean; $minor: boolean }>`
   ${({ $stacked }) => ($stacked ? '' : 'flex: 1;')}
   min-height: ${({ theme }) => theme.size.target}px;
   justify-content: center;
   padding: ${({ theme }) => theme.space.xs}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
-  background-color: ${({ theme, $filled }) => ($filled ? theme.colors.control : 'transparent')};
+  ${({ $filled }) => $filled && chosenLook}
 `;

@@ -5,12 +5,12 @@ import { PaneContext } from './usePagePadding';
 
 interface Props {
   list: ReactNode;
-  /** Shown only where there is room for it. */
+  /** Shown only where there is room for it. Without one, the list has the whole page. */
   detail: ReactNode;
 }
 
 export function ListBesideDetail({ list, detail }: Props): ReactElement {
-  const { isSplit } = useLayoutSize();
+  const isSplit = useLayoutSize().isSplit && Boolean(detail);
   return (
     <Panes>
       <ListPane $split={isSplit}>

@@ -12,7 +12,7 @@ export const PaneContext = createContext<'list' | 'detail' | null>(null);
 export function usePagePadding({ wide = false }: { wide?: boolean } = {}): ViewStyle {
   const { size, space } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
-  const { gutter } = useLayoutSize();
+  const { gutter, isSplit } = useLayoutSize();
   const pane = use(PaneContext);
   const tabBar = use(UnderTabBarContext) ? size.tabBar + space.sm : 0;
 
@@ -20,13 +20,13 @@ export function usePagePadding({ wide = false }: { wide?: boolean } = {}): ViewS
     () => ({
       flexGrow: 1,
       width: '100%',
-      maxWidth: wide ? size.wideColumn : size.column + 2 * gutter,
+      maxWidth: wide && isSplit ? size.wideColumn : size.column + 2 * gutter,
       alignSelf: 'center',
       paddingTop: top + size.header + space.md,
       paddingBottom: bottom + tabBar + space.lg,
       paddingLeft: pane === 'detail' ? gutter / 2 : gutter,
       paddingRight: pane === 'list' ? gutter / 2 : gutter,
     }),
-    [wide, size, space, top, bottom, gutter, pane, tabBar],
+    [wide, isSplit, size, space, top, bottom, gutter, pane, tabBar],
   );
 }

@@ -36,6 +36,7 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
   const takesTouches = useTakesTouches();
   const insets = useSafeAreaInsets();
   const { width, height, gutter, isCompact } = useLayoutSize();
+  const [isScrolled, setScrolled] = useState(false);
   const lead = useSelector(selectLeadCreature);
   // Read once, so that skipping them moves nothing under the sleeper's thumb.
   const [hadAlarmsDue] = useState(
@@ -67,6 +68,8 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
     <Ground style={{ pointerEvents: takesTouches ? 'auto' : 'none' }}>
       <ScrollView
         bounces={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > sceneHeight)}
         contentContainerStyle={GROWING}
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
       >
@@ -96,7 +99,7 @@ export function GoodMorningScreen({ session }: Props): ReactElement {
           </Column>
         </View>
       </ScrollView>
-      <StatusShade style={{ height: insets.top }} />
+      {isScrolled && <StatusShade style={{ height: insets.top }} />}
       <Footer style={[sides, { paddingBottom: insets.bottom }]}>
         <Column>
           <Button

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 import { selectLeadCreature, selectRoster } from '../../application/selectors/progress';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
+import { Columns } from '../../components/layout/Columns';
 import { Page } from '../../components/layout/Page';
 import { speciesById } from '../../domain/creatures/species';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSelector } from '../../hooks/useSelector';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { useStackRoute } from '../../navigation/useStackRoute';
@@ -19,7 +18,6 @@ import { useMakeLead } from './hooks/useMakeLead';
 export function CreatureScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isSplit } = useLayoutSize();
   const species = speciesById(useStackRoute('Creature').params.speciesId);
   const creature = useSelector(selectRoster).find(({ speciesId }) => speciesId === species.id);
   const isLead = useSelector(selectLeadCreature) === creature;
@@ -30,41 +28,35 @@ export function CreatureScreen(): ReactElement {
     <Page
       title={creature ? species.name : t('progress.undiscovered')}
       onBack={navigation.goBack}
-      wide={isSplit && creature !== undefined}
+      wide={creature !== undefined}
     >
-      <Columns $beside={isSplit}>
-        <Column $beside={isSplit}>
-          <CreatureHero species={species} creature={creature} isLead={isLead} />
-          {creature && !isLead && (
-            <Button
-              icon="flag"
-              label={t('progress.makeLead')}
-              onPress={() => makeLead(species.id)}
-            />
-          )}
-          {creature && (
-            <Text variant="caption" tone="quiet" align="center">
-              {t('progress.creature.joinedOn', { date: dateOf(creature.discoveredAt) })}
-            </Text>
-          )}
-        </Column>
-        {creature && (
-          <Column $beside={isSplit}>
-            <GrowthForms creature={creature} />
-            <BattleFacts species={species} />
-          </Column>
-        )}
-      </Columns>
+      <Columns
+        first={
+          <>
+            <CreatureHero species={species} creature={creature} isLead={isLead} />
+            {creature && !isLead && (
+              <Button
+                icon="flag"
+                label={t('progress.makeLead')}
+                onPress={() => makeLead(species.id)}
+              />
+            )}
+            {creature && (
+              <Text variant="caption" tone="quiet" align="center">
+                {t('progress.creature.joinedOn', { date: dateOf(creature.discoveredAt) })}
+              </Text>
+            )}
+          </>
+        }
+        second={
+          creature && (
+            <>
+              <GrowthForms creature={creature} />
+              <BattleFacts species={species} />
+            </>
+          )
+        }
+      />
     </Page>
   );
 }
-
-const Columns = styled.View<{ $beside: boolean }>`
-  flex-direction: ${({ $beside }) => ($beside ? 'row' : 'column')};
-  gap: ${({ theme, $beside }) => ($beside ? theme.space.lg : theme.space.sm)}px;
-`;
-
-const Column = styled.View<{ $beside: boolean }>`
-  ${({ $beside }) => ($beside ? 'flex: 1;' : '')}
-  gap: ${({ theme }) => theme.space.md}px;
-`;

@@ -18,7 +18,7 @@ export function ReportScreen(): ReactElement {
   const report = current ?? atOpening;
 
   return (
-    <Page title={t('reports.detail.title')} onBack={goBack}>
+    <Page title={t('reports.detail.title')} onBack={goBack} wide>
       {report ? (
         <ReportDetail report={report} onDeleted={goBack} />
       ) : (

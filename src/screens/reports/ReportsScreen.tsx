@@ -22,8 +22,8 @@ const WARM_UPS = [Trends.preload];
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isSplit } = useLayoutSize();
   const [view, setView] = useState<(typeof VIEWS)[number]>('mornings');
+  const showsDetail = useLayoutSize().isSplit && view === 'mornings';
   const [pickedId, setPickedId] = useState('');
   const shown = useSelector(
     (state) =>
@@ -33,8 +33,8 @@ export function ReportsScreen(): ReactElement {
 
   const open = useCallback(
     (sessionId: string) =>
-      isSplit ? setPickedId(sessionId) : navigation.navigate('Report', { sessionId }),
-    [isSplit, navigation],
+      showsDetail ? setPickedId(sessionId) : navigation.navigate('Report', { sessionId }),
+    [showsDetail, navigation],
   );
 
   const header = (
@@ -58,11 +58,12 @@ export function ReportsScreen(): ReactElement {
           <ReportList
             header={header}
             instead={shown && view === 'trends' ? <Trends onOpen={open} /> : null}
-            selectedId={isSplit ? shown?.id : undefined}
+            selectedId={showsDetail ? shown?.id : undefined}
             onOpen={open}
           />
         }
         detail={
+          showsDetail &&
           shown && (
             <PageScroll key={shown.id}>
               <ReportDetail report={shown} />

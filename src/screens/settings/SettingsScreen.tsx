@@ -4,8 +4,8 @@ import { styled } from 'styled-components/native';
 import appConfig from '../../../app.json';
 import { PromptRow } from '../../components/common/PromptRow';
 import { Text } from '../../components/common/Text';
+import { Columns } from '../../components/layout/Columns';
 import { TabPage } from '../../components/layout/TabPage';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { DataGroup } from '../backup/DataGroup';
 import { AppearanceGroup } from './components/AppearanceGroup';
@@ -16,27 +16,30 @@ import { TestAlarmGroup } from './components/TestAlarmGroup';
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isSplit } = useLayoutSize();
 
   return (
-    <TabPage tab="Settings" wide={isSplit}>
+    <TabPage tab="Settings" wide>
       <PromptRow
         icon="shield-half-outline"
         title={t('settings.backupAlarm.title')}
         detail={t('settings.backupAlarm.detail')}
         onPress={() => navigation.navigate('Silencers')}
       />
-      <Columns $split={isSplit}>
-        <Column $split={isSplit}>
-          <TestAlarmGroup />
-          <PermissionsGroup />
-          <SnoozeDefaultsGroup />
-        </Column>
-        <Column $split={isSplit}>
-          <AppearanceGroup />
-          <DataGroup />
-        </Column>
-      </Columns>
+      <Columns
+        first={
+          <>
+            <TestAlarmGroup />
+            <PermissionsGroup />
+            <SnoozeDefaultsGroup />
+          </>
+        }
+        second={
+          <>
+            <AppearanceGroup />
+            <DataGroup />
+          </>
+        }
+      />
       <Colophon>
         <Text variant="label" align="center">
           {t('settings.version', { version: appConfig.expo.version })}
@@ -48,16 +51,6 @@ export function SettingsScreen(): ReactElement {
     </TabPage>
   );
 }
-
-const Columns = styled.View<{ $split: boolean }>`
-  flex-direction: ${({ $split }) => ($split ? 'row' : 'column')};
-  gap: ${({ theme, $split }) => ($split ? theme.space.lg : theme.space.md)}px;
-`;
-
-const Column = styled.View<{ $split: boolean }>`
-  ${({ $split }) => ($split ? 'flex: 1;' : '')}
-  gap: ${({ theme }) => theme.space.md}px;
-`;
 
 const Colophon = styled.View`
   gap: 2px;

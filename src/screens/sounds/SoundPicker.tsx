@@ -6,6 +6,7 @@ import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import type { IconName } from '../../components/common/Icon';
 import { RowGroup } from '../../components/common/RowGroup';
+import { Columns } from '../../components/layout/Columns';
 import { Page } from '../../components/layout/Page';
 import {
   BUNDLED_SOUND_IDS,
@@ -81,38 +82,49 @@ export function SoundPicker({ value, volume, onChange, onClose }: Props): ReactE
       title={t('sounds.title')}
       onBack={close}
       scrollRef={scroller}
+      wide
       trailing={<Button size="small" label={t('common.done')} onPress={close} />}
     >
       {volume === 0 && <Banner icon="volume-mute" message={t('sounds.silentAlarm')} />}
-      <RowGroup role="radiogroup" aria-label={t('sounds.bundled')} heading={t('sounds.bundled')}>
-        {BUNDLED_SOUND_IDS.map((id, index) => (
-          <SoundRow
-            key={id}
-            icon={ICONS[id]}
-            name={t(`sounds.names.${id}`)}
-            seconds={LOOP_SECONDS[id]}
-            mood={{ label: t(`sounds.moods.${id}`), rank: index + 1 }}
-            {...controlsOf(id)}
-          />
-        ))}
-      </RowGroup>
-      <RowGroup heading={t('sounds.imported')} footnote={t('sounds.closedApp', { fallback })}>
-        {imported.map((sound) => (
-          <SoundRow
-            key={sound.id}
-            icon="musical-note"
-            name={sound.name}
-            seconds={sound.durationSec}
-            onEdit={() => edit(sound)}
-            {...controlsOf(sound.id)}
-          />
-        ))}
-        <ImportCell
-          onStart={sample.stop}
-          onImported={({ id }) => onChange(id)}
-          onRefusalShown={() => scroller.current?.scrollToEnd()}
-        />
-      </RowGroup>
+      <Columns
+        first={
+          <RowGroup
+            role="radiogroup"
+            aria-label={t('sounds.bundled')}
+            heading={t('sounds.bundled')}
+          >
+            {BUNDLED_SOUND_IDS.map((id, index) => (
+              <SoundRow
+                key={id}
+                icon={ICONS[id]}
+                name={t(`sounds.names.${id}`)}
+                seconds={LOOP_SECONDS[id]}
+                mood={{ label: t(`sounds.moods.${id}`), rank: index + 1 }}
+                {...controlsOf(id)}
+              />
+            ))}
+          </RowGroup>
+        }
+        second={
+          <RowGroup heading={t('sounds.imported')} footnote={t('sounds.closedApp', { fallback })}>
+            {imported.map((sound) => (
+              <SoundRow
+                key={sound.id}
+                icon="musical-note"
+                name={sound.name}
+                seconds={sound.durationSec}
+                onEdit={() => edit(sound)}
+                {...controlsOf(sound.id)}
+              />
+            ))}
+            <ImportCell
+              onStart={sample.stop}
+              onImported={({ id }) => onChange(id)}
+              onRefusalShown={() => scroller.current?.scrollToEnd()}
+            />
+          </RowGroup>
+        }
+      />
       {editing && (
         <SoundSheets
           key={editing.visit}

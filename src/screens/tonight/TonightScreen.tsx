@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Spinner } from '../../components/common/Spinner';
+import { Columns } from '../../components/layout/Columns';
 import { Page } from '../../components/layout/Page';
 import { SECOND } from '../../domain/time/units';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
@@ -21,20 +22,28 @@ export function TonightScreen(): ReactElement {
   const remedy = useRemedy(readiness?.nextRing ?? null);
 
   return (
-    <Page title={t('common.readyForTonight')} onBack={navigation.goBack}>
+    <Page title={t('common.readyForTonight')} onBack={navigation.goBack} wide>
       {readiness ? (
-        <>
-          <VerdictCard readiness={readiness} />
-          {readiness.problems.map((problem) => (
-            <ProblemRow
-              key={problem.concern}
-              problem={problem}
-              onFix={() => remedy(problem.concern).then(inspectAgain)}
-            />
-          ))}
-          <UnseenGroup ring={readiness.nextRing} />
-          <ClearedGroup readiness={readiness} />
-        </>
+        <Columns
+          first={
+            <>
+              <VerdictCard readiness={readiness} />
+              {readiness.problems.map((problem) => (
+                <ProblemRow
+                  key={problem.concern}
+                  problem={problem}
+                  onFix={() => remedy(problem.concern).then(inspectAgain)}
+                />
+              ))}
+            </>
+          }
+          second={
+            <>
+              <UnseenGroup ring={readiness.nextRing} />
+              <ClearedGroup readiness={readiness} />
+            </>
+          }
+        />
       ) : (
         <Spinner />
       )}

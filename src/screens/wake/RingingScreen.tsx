@@ -1,13 +1,17 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
+import { selectMayNotify } from '../../application/selectors/alarms';
+import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
 import { snoozesLeft } from '../../domain/wake/rules';
 import type { WakeSession } from '../../domain/wake/types';
 import { announce } from '../../hooks/announce';
 import { useFormat } from '../../hooks/useFormat';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useDispatch } from '../../hooks/useRuntime';
+import { useSelector } from '../../hooks/useSelector';
 import { ringTitle } from '../../i18n/ringTitle';
 import { describeMission } from '../missions/describeMission';
 import { missionIcon } from '../missions/missionIcon';
@@ -24,25 +28,39 @@ export function RingingScreen({ session, others }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
+  const { largeText } = useLayoutSize();
+  const snoozeFailed = useSelector((state) => state.wake.snoozeFailed);
+  const mayNotify = useSelector(selectMayNotify);
+  const maySnooze = snoozesLeft(session) > 0;
   const { mission } = session.settings;
   const title = ringTitle(session, t);
 
   useEffect(() => announce(t('wake.announceRing', { title })), [t, title]);
 
+  const notice = snoozeFailed ? (
+    <Banner tone="danger" message={t('wake.snoozeFailed')} />
+  ) : (
+    !mayNotify && <Banner icon="notifications-off-outline" message={t('wake.keepOpen')} />
+  );
+  const missionLine = (
+    <Text variant="caption" tone="quiet" align="center">
+      {`${t(`missions.names.${mission.type}`)} · ${describeMission(mission, t)}`}
+    </Text>
+  );
+
   return (
     <DawnLayout
+      notice={maySnooze && notice}
       actions={
         <>
-          {snoozesLeft(session) > 0 && <SnoozeButton session={session} />}
+          {maySnooze && <SnoozeButton session={session} />}
           <Button
             size="large"
             icon={missionIcon(mission.type)}
             label={t('wake.startMission')}
             onPress={() => dispatch({ type: 'wake/startMission', sessionId: session.id })}
           />
-          <Text variant="caption" tone="quiet" align="center">
-            {`${t(`missions.names.${mission.type}`)} · ${describeMission(mission, t)}`}
-          </Text>
+          {!largeText && missionLine}
         </>
       }
     >
@@ -60,10 +78,12 @@ export function RingingScreen({ session, others }: Props): ReactElement {
           {t('wake.alsoRinging', { labels: format.list(others.map((each) => ringTitle(each, t))) })}
         </Text>
       )}
+      {largeText && missionLine}
     </DawnLayout>
   );
 }
 
 const Title = styled(Text)`
   align-self: stretch;
+  padding: 0 ${({ theme }) => theme.space.sm}px;
 `;

@@ -61,6 +61,8 @@ export function ArithmeticMission(props: MissionViewProps<'arithmetic'>): ReactE
                 weight="bold"
                 align="center"
                 tabular={false}
+                // It is as large as the screen's width allows already.
+                allowFontScaling={false}
                 style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
               >
                 {question.text}

@@ -16,7 +16,7 @@ const BLANK_LINE = '\u00a0';
 
 export function Commentary({ scene }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isCompact, gap } = useMissionLayout();
+  const { isCompact, gap, textGrowth } = useMissionLayout();
   const { headline, detail, tone } = describeScene(scene, t);
   const standing = [scene.battle.wild, scene.battle.lead].map(({ species, hp }) =>
     t('battle.standing', { name: species.name, hp }),
@@ -26,10 +26,21 @@ export function Commentary({ scene }: Props): ReactElement {
 
   return (
     <View style={{ paddingBottom: gap }}>
-      <Text variant={isCompact ? 'label' : 'headline'} tone={tone} align="center">
+      <Text
+        variant={isCompact ? 'label' : 'headline'}
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={textGrowth}
+      >
         {headline}
       </Text>
-      <Text variant={isCompact ? 'caption' : 'label'} weight="medium" tone="quiet" align="center">
+      <Text
+        variant={isCompact ? 'caption' : 'label'}
+        weight="medium"
+        tone="quiet"
+        align="center"
+        maxFontSizeMultiplier={textGrowth}
+      >
         {detail || BLANK_LINE}
       </Text>
     </View>

@@ -8,6 +8,7 @@ import { Text } from '../../../components/common/Text';
 import type { Move } from '../../../domain/creatures/moves';
 import { BEATS } from '../../../domain/missions/battle';
 import { faded } from '../../../theme/theme';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 
 interface Props {
   move: Move;
@@ -25,6 +26,7 @@ export const MoveButton = memo(function MoveButton({
   onPlay,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { textGrowth } = useMissionLayout();
   const { main, deep } = ELEMENT_COLORS[move.element];
   const name = t(`creatures.moves.${move.id}`);
   const element = t(`creatures.elements.${move.element}`);
@@ -45,10 +47,19 @@ export const MoveButton = memo(function MoveButton({
         <Icon name={ELEMENT_ICONS[move.element]} size={disc * 0.58} color={deep} />
       </Disc>
       <Words>
-        <Text variant={compact ? 'label' : 'headline'} tone={busy ? 'quiet' : 'text'}>
+        <Text
+          variant={compact ? 'label' : 'headline'}
+          tone={busy ? 'quiet' : 'text'}
+          maxFontSizeMultiplier={textGrowth}
+        >
           {name}
         </Text>
-        <Text variant={compact ? 'caption' : 'label'} weight="medium" tone="quiet">
+        <Text
+          variant={compact ? 'caption' : 'label'}
+          weight="medium"
+          tone="quiet"
+          maxFontSizeMultiplier={textGrowth}
+        >
           {beats}
         </Text>
       </Words>

@@ -39,12 +39,12 @@ export const NamePlate = memo(function NamePlate({
       $inset={roomy ? 12 : 8}
     >
       <Line>
-        <Text variant={roomy ? 'label' : 'caption'} weight="semiBold">
+        <Lettering variant={roomy ? 'label' : 'caption'} weight="semiBold">
           {species.name}
-        </Text>
-        <Text variant={roomy ? 'caption' : 'tiny'} tone="quiet">
+        </Lettering>
+        <Lettering variant={roomy ? 'caption' : 'tiny'} tone="quiet">
           {t('battle.level', { level })}
-        </Text>
+        </Lettering>
       </Line>
       <ProgressBar
         value={hp / maxHp}
@@ -54,11 +54,11 @@ export const NamePlate = memo(function NamePlate({
       <Line>
         <Kind>
           <Icon name={ELEMENT_ICONS[species.element]} size={14} color={main} />
-          <Text variant="caption" weight="semiBold" style={{ color: main }}>
+          <Lettering variant="caption" weight="semiBold" style={{ color: main }}>
             {element}
-          </Text>
+          </Lettering>
         </Kind>
-        <Text variant={roomy ? 'caption' : 'tiny'}>{`${hp}/${maxHp}`}</Text>
+        <Lettering variant={roomy ? 'caption' : 'tiny'}>{`${hp}/${maxHp}`}</Lettering>
       </Line>
     </Plate>
   );
@@ -75,6 +75,9 @@ const Plate = styled.View<{ $side: Side; $inset: number }>`
   border-color: ${({ theme }) => theme.colors.cardBorder};
   background-color: ${({ theme }) => faded(theme.colors.page, 0.86)};
 `;
+
+/** Any larger, and the plate would cover its creature. */
+const Lettering = styled(Text).attrs({ maxFontSizeMultiplier: 1.3 })``;
 
 const Line = styled.View`
   flex-direction: row;

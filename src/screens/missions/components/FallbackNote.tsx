@@ -6,6 +6,7 @@ import { Text } from '../../../components/common/Text';
 import type { SwapReason } from '../../../domain/missions/types';
 import { faded } from '../../../theme/theme';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 
 interface Props {
   reason: SwapReason;
@@ -13,12 +14,13 @@ interface Props {
 
 export function FallbackNote({ reason }: Props): ReactElement {
   const { t } = useTranslation();
+  const { textGrowth } = useMissionLayout();
   const note = t(`missions.notes.${reason}`);
   useAnnouncement(note);
   return (
     <Strip>
       <Icon name="information-circle" />
-      <Words variant="caption" testID="fallback-note">
+      <Words variant="caption" maxFontSizeMultiplier={textGrowth} testID="fallback-note">
         {note}
       </Words>
     </Strip>

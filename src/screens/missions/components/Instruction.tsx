@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { Text } from '../../../components/common/Text';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Remark, type Verdict } from './Remark';
@@ -12,11 +13,16 @@ interface Props {
 }
 
 export function Instruction({ title, remark, verdict }: Props): ReactElement {
-  const { isCompact } = useMissionLayout();
+  const { isCompact, textGrowth } = useMissionLayout();
+  const { largeText } = useLayoutSize();
   useAnnouncement(title);
   return (
     <Lines $roomy={!isCompact}>
-      <Text variant={isCompact ? 'title' : 'display'} align="center">
+      <Text
+        variant={isCompact || largeText ? 'title' : 'display'}
+        align="center"
+        maxFontSizeMultiplier={textGrowth}
+      >
         {title}
       </Text>
       <Remark text={remark} verdict={verdict} />

@@ -8,6 +8,7 @@ import { Text } from '../../../components/common/Text';
 import { clamp } from '../../../domain/bounds';
 import type { Mission } from '../../../domain/missions/types';
 import { describeMission } from '../describeMission';
+import { useMissionLayout } from '../hooks/useMissionLayout';
 import { missionIcon } from '../missionIcon';
 
 export interface MissionProgress {
@@ -28,13 +29,20 @@ export const MissionHeader = memo(function MissionHeader({
   progress,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { textGrowth } = useMissionLayout();
   const { done = 0, total = 0, segments = 0 } = progress ?? {};
   const count = t('missions.progress', { done, total });
   return (
     <View>
       <Line>
         <Icon name={missionIcon(mission.type)} size={16} />
-        <Name role="heading" aria-level={1} variant="overline" tone="quiet">
+        <Name
+          role="heading"
+          aria-level={1}
+          variant="overline"
+          tone="quiet"
+          maxFontSizeMultiplier={textGrowth}
+        >
           {t(`missions.names.${mission.type}`)}
         </Name>
         {progress ? (
@@ -47,12 +55,18 @@ export const MissionHeader = memo(function MissionHeader({
             aria-valuenow={done}
             aria-valuetext={count}
           >
-            <Text variant="label" tone="accent" tabular testID="mission-progress">
+            <Text
+              variant="label"
+              tone="accent"
+              maxFontSizeMultiplier={textGrowth}
+              tabular
+              testID="mission-progress"
+            >
               {count}
             </Text>
           </View>
         ) : (
-          <Text variant="label" tone="accent">
+          <Text variant="label" tone="accent" maxFontSizeMultiplier={textGrowth}>
             {describeMission(mission, t)}
           </Text>
         )}

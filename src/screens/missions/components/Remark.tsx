@@ -18,7 +18,7 @@ interface Props {
 
 /** A line of advice, or how the last try went. */
 export function Remark({ text, verdict }: Props): ReactElement {
-  const { isCompact } = useMissionLayout();
+  const { isCompact, textGrowth } = useMissionLayout();
   const look = verdict && VERDICT_LOOKS[verdict];
   return (
     <Line>
@@ -28,6 +28,7 @@ export function Remark({ text, verdict }: Props): ReactElement {
         weight="medium"
         tone={look?.tone ?? 'quiet'}
         align="center"
+        maxFontSizeMultiplier={textGrowth}
       >
         {text}
       </Words>

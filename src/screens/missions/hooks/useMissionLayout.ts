@@ -9,6 +9,8 @@ interface MissionLayout {
   gap: number;
   paddingHorizontal: number;
   paddingVertical: number;
+  /** How far the words around the controls may grow before they push those off the screen. */
+  textGrowth: number;
 }
 
 /** The least that holds the full-size layout with a note, between the phone's own bars. */
@@ -30,6 +32,7 @@ export function useMissionLayout(): MissionLayout {
       ? Math.min(width / 2, height - space.md)
       : width - 2 * paddingHorizontal,
     gap,
+    textGrowth: isTablet ? 2 : isCompact ? 1.3 : 1.5,
     paddingHorizontal,
     paddingVertical: Math.max(gap + space.xs, isTablet ? (height - LARGEST.height) / 2 : 0),
   };

@@ -8,6 +8,7 @@ import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
 import { settingsOf } from '../../../domain/missions/catalog';
 import type { Mission } from '../../../domain/missions/types';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { SettingControl } from './SettingControl';
 
 interface Props {
@@ -25,10 +26,11 @@ function whatToExpect({ type, config }: Mission, t: TFunction): string {
 
 export function MissionSettings({ mission, onChange, onPreview, onUse }: Props): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useLayoutSize();
   return (
     <>
       <Intro>
-        <MissionArt type={mission.type} size={80} />
+        {!largeText && <MissionArt type={mission.type} size={80} />}
         <Expectation variant="label" weight="regular" tone="quiet">
           {whatToExpect(mission, t)}
         </Expectation>

@@ -1,9 +1,11 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 import { selectOldestMonth } from '../../../application/selectors/reports';
 import type { DayLook } from '../../../components/common/DayCell';
 import { FormCard } from '../../../components/common/FormCard';
 import { MonthGrid } from '../../../components/common/MonthGrid';
+import { Pill } from '../../../components/common/Pill';
 import { Sheet } from '../../../components/layout/Sheet';
 import { groupBy } from '../../../domain/groupBy';
 import { monthOf } from '../../../domain/time/calendar';
@@ -35,9 +37,12 @@ export const MorningCalendar = memo(function MorningCalendar({ onOpen }: Props):
   const describeDay = (date: LocalDate): DayLook => {
     const reports = byDate.get(date);
     if (!reports) return { disabled: true };
-    return reports.some(({ state }) => state === 'completed')
-      ? { tone: 'solid', note: t('reports.trends.gotUp') }
-      : { tone: 'danger', icon: 'close', note: t('reports.marks.missed') };
+    if (!reports.some(({ state }) => state === 'completed')) {
+      return { tone: 'danger', icon: 'close', note: t('reports.marks.missed') };
+    }
+    return reports.some(({ snoozeCount }) => snoozeCount > 0)
+      ? { tone: 'soft', note: t('reports.trends.gotUpLate') }
+      : { tone: 'solid', note: t('reports.trends.gotUp') };
   };
 
   const open = (sessionId: string): void => {
@@ -52,7 +57,7 @@ export const MorningCalendar = memo(function MorningCalendar({ onOpen }: Props):
   };
 
   return (
-    <FormCard heading={t('reports.trends.calendar')}>
+    <Body heading={t('reports.trends.calendar')}>
       <MonthGrid
         month={month}
         minMonth={oldestMonth}
@@ -61,6 +66,11 @@ export const MorningCalendar = memo(function MorningCalendar({ onOpen }: Props):
         onMonthChange={setMonth}
         onPick={pick}
       />
+      <Legend aria-hidden>
+        <Pill tone="solid" label={t('reports.trends.snoozeFree')} />
+        <Pill label={t('reports.events.snoozed')} />
+        <Pill tone="danger" icon="close" label={t('reports.marks.missed')} />
+      </Legend>
       <ReadFailure reading={reading} />
       <Sheet
         open={crowdedDate !== null}
@@ -71,6 +81,19 @@ export const MorningCalendar = memo(function MorningCalendar({ onOpen }: Props):
           <ReportRow key={report.id} report={report} onOpen={open} />
         ))}
       </Sheet>
-    </FormCard>
+    </Body>
   );
 });
+
+/** On the narrowest phones, a week of full targets needs the page's gutters too. */
+const Body = styled(FormCard)`
+  align-self: center;
+  width: 100%;
+  min-width: ${({ theme }) => 7 * theme.size.target + theme.space.sm}px;
+`;
+
+const Legend = styled.View`
+  flex-flow: row wrap;
+  justify-content: center;
+  gap: ${({ theme }) => theme.space.sm}px;
+`;

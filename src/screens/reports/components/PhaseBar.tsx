@@ -21,7 +21,7 @@ const LOOKS: Record<PhaseKind, { color: ColorToken; height: number }> = {
 export function PhaseBar({ phases }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const totals = PHASE_KINDS.map((kind) => ({
+  const totals = PHASE_KINDS.filter((kind) => totalMs(phases, kind) > 0).map((kind) => ({
     kind,
     name: t(`reports.detail.phases.${kind}`),
     span: format.span(totalMs(phases, kind)),

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { selectRecheckOf } from '../../../application/selectors/reports';
 import { Button } from '../../../components/common/Button';
 import { NumberTiles } from '../../../components/common/NumberTiles';
+import { Columns } from '../../../components/layout/Columns';
 import { missionDurationMs, mistakesOf, ringToUpMs } from '../../../domain/reports/report';
 import type { WakeSession } from '../../../domain/wake/types';
 import { useFormat } from '../../../hooks/useFormat';
@@ -26,37 +27,48 @@ export function ReportDetail({ report, onDeleted }: Props): ReactElement {
   const deleteReport = useDeleteReport();
   const recheck = useSelector((state) => selectRecheckOf(state, report.id));
   const durationMs = missionDurationMs(report);
+  const unanswered = report.state === 'missed' && report.openedAt === null;
   const tookMs = ringToUpMs(report);
 
   return (
-    <>
-      <ReportHero report={report} />
-      <NumberTiles
-        tiles={[
-          {
-            label: t('reports.detail.missionTime'),
-            value: durationMs === null ? NO_FIGURE : format.stopwatch(durationMs),
-          },
-          { label: t('reports.detail.snoozes'), value: report.snoozeCount },
-          { label: t('reports.detail.mistakes'), value: mistakesOf(report) },
-        ]}
-      />
-      <ReportTimes report={report} />
-      {report.kind === 'alarm' && tookMs !== null && (
-        <AgainstUsual date={report.date} tookMs={tookMs} />
-      )}
-      <Timeline heading={t('reports.detail.timeline')} report={report} />
-      {recheck && <Timeline heading={t('reports.detail.recheck')} report={recheck} />}
-      {report.reward && <Earnings reward={report.reward} />}
-      <Button
-        variant="dangerOutline"
-        icon="trash-outline"
-        label={t('reports.delete')}
-        onPress={() => {
-          deleteReport(report);
-          onDeleted?.();
-        }}
-      />
-    </>
+    <Columns
+      first={
+        <>
+          <ReportHero report={report} />
+          {!unanswered && (
+            <NumberTiles
+              tiles={[
+                {
+                  label: t('reports.detail.missionTime'),
+                  value: durationMs === null ? NO_FIGURE : format.stopwatch(durationMs),
+                },
+                { label: t('reports.detail.snoozes'), value: report.snoozeCount },
+                { label: t('reports.detail.mistakes'), value: mistakesOf(report) },
+              ]}
+            />
+          )}
+          <ReportTimes report={report} />
+          {report.kind === 'alarm' && tookMs !== null && (
+            <AgainstUsual date={report.date} tookMs={tookMs} />
+          )}
+        </>
+      }
+      second={
+        <>
+          <Timeline heading={t('reports.detail.timeline')} report={report} />
+          {recheck && <Timeline heading={t('reports.detail.recheck')} report={recheck} />}
+          {report.reward && <Earnings reward={report.reward} />}
+          <Button
+            variant="dangerOutline"
+            icon="trash-outline"
+            label={t('reports.delete')}
+            onPress={() => {
+              deleteReport(report);
+              onDeleted?.();
+            }}
+          />
+        </>
+      }
+    />
   );
 }

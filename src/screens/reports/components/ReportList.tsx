@@ -74,7 +74,7 @@ export function ReportList({ header, instead, selectedId, onOpen }: Props): Reac
   return (
     <FlatList
       testID="report-list"
-      contentContainerStyle={usePagePadding()}
+      contentContainerStyle={usePagePadding({ wide: instead !== null })}
       data={instead ? [] : items}
       keyExtractor={keyOf}
       renderItem={renderItem}

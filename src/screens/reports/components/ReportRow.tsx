@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { TappableCard } from '../../../components/common/Card';
+import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { missionDurationMs, missionTypeOf } from '../../../domain/reports/report';
 import { wallTimeAtOffset, weekdayOf } from '../../../domain/time/calendar';
 import type { WakeSession } from '../../../domain/wake/types';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { ringTitle } from '../../../i18n/ringTitle';
 import { marksOf } from '../logic/marks';
 import { ReportMarks } from './ReportMarks';
@@ -22,6 +24,7 @@ interface Props {
 export function ReportRow({ report, selected = false, onOpen, onDelete }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { largeText } = useLayoutSize();
   const { date, snoozeCount } = report;
   const title = ringTitle(report, t);
   const time = format.clock(wallTimeAtOffset(report.scheduledFor, report.utcOffsetMinutes));
@@ -46,8 +49,9 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
       onAccessibilityAction={onDelete}
       onPress={() => onOpen(report.id)}
       $selected={selected}
+      $stacked={largeText}
     >
-      <Day>
+      <Day $stacked={largeText}>
         <Text variant="tiny" tone="accent">
           {format.weekday(weekdayOf(date), 'short')}
         </Text>
@@ -55,18 +59,22 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
           {Number(date.slice(-2))}
         </Text>
       </Day>
-      <Words>
-        <Text variant="label" numberOfLines={2}>
-          {title}
-        </Text>
+      <Words $stacked={largeText}>
+        <Text variant="label">{title}</Text>
         <Text variant="caption" tone="quiet">
           {`${time} · ${mission}`}
         </Text>
       </Words>
-      <Result>
+      <Result $stacked={largeText}>
         {durationMs !== null && (
           <Text variant="headline" tabular>
             {format.stopwatch(durationMs)}
+          </Text>
+        )}
+        {snoozeCount > 0 && (
+          <Text variant="caption" tone="quiet">
+            <Icon name="moon" size={11} tone="quiet" />
+            {` ${snoozeCount}`}
           </Text>
         )}
         {marks.length > 0 && <ReportMarks report={report} />}
@@ -75,15 +83,14 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
   );
 }
 
-const Row = styled(TappableCard)<{ $selected: boolean }>`
-  flex-direction: row;
-  align-items: center;
+const Row = styled(TappableCard)<{ $selected: boolean; $stacked: boolean }>`
+  ${({ $stacked }) => ($stacked ? '' : 'flex-direction: row; align-items: center;')}
   gap: 12px;
   padding: 12px ${({ theme }) => theme.space.md}px 12px 12px;
   border-color: ${({ theme, $selected }) => ($selected ? theme.colors.control : theme.colors.cardBorder)};
 `;
 
-const Day = styled.View`
+const Day = styled.View<{ $stacked: boolean }>`
   min-width: 48px;
   min-height: 48px;
   align-items: center;
@@ -91,15 +98,15 @@ const Day = styled.View`
   padding: ${({ theme }) => theme.space.xs}px;
   border-radius: ${({ theme }) => theme.radius.control}px;
   background-color: ${({ theme }) => theme.colors.well};
+  ${({ $stacked }) => ($stacked ? 'align-self: flex-start; flex-direction: row; gap: 8px; padding: 0 12px;' : '')}
 `;
 
-const Words = styled.View`
-  flex: 1;
+const Words = styled.View<{ $stacked: boolean }>`
+  ${({ $stacked }) => ($stacked ? '' : 'flex: 1;')}
   gap: 2px;
 `;
 
-const Result = styled.View`
-  max-width: 40%;
-  align-items: flex-end;
+const Result = styled.View<{ $stacked: boolean }>`
+  ${({ $stacked }) => ($stacked ? 'align-items: flex-start;' : 'max-width: 40%; align-items: flex-end;')}
   gap: 2px;
 `;

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/common/Banner';
 import { NumberTiles } from '../../../components/common/NumberTiles';
 import { Segments } from '../../../components/common/Segments';
 import { Spinner } from '../../../components/common/Spinner';
+import { Columns } from '../../../components/layout/Columns';
 import { PERIOD_LENGTHS, periodOf, type PeriodLength } from '../../../domain/reports/periods';
 import { trendOf } from '../../../domain/reports/trends';
 import { monthOf } from '../../../domain/time/calendar';
@@ -32,40 +33,50 @@ export function Trends({ onOpen }: Props): ReactElement {
   const trend = useMemo(() => trendOf(reading.reports, period), [reading.reports, period]);
 
   return (
-    <Column>
-      <Segments
-        label={t('reports.trends.period')}
-        options={PERIOD_LENGTHS.map((value) => ({
-          value,
-          label: t(`reports.trends.lengths.${value}`),
-        }))}
-        value={length}
-        onChange={(value) => {
-          setLength(value);
-          setStepsBack(0);
-        }}
+    <Body>
+      <Columns
+        first={
+          <>
+            <Segments
+              minor
+              label={t('reports.trends.period')}
+              options={PERIOD_LENGTHS.map((value) => ({
+                value,
+                label: t(`reports.trends.lengths.${value}`),
+              }))}
+              value={length}
+              onChange={(value) => {
+                setLength(value);
+                setStepsBack(0);
+              }}
+            />
+            <PeriodPager period={period} stepsBack={stepsBack} onChange={setStepsBack} />
+            <ReadFailure reading={reading} />
+            {reading.status === 'reading' ? (
+              <Spinner />
+            ) : trend.woke + trend.missed > 0 ? (
+              <TrendCards trend={trend} length={length} />
+            ) : (
+              <Banner message={t('reports.trends.none')} />
+            )}
+          </>
+        }
+        second={
+          <>
+            <NumberTiles
+              tiles={[
+                { icon: 'flame', label: t('reports.trends.currentStreak'), value: streak.current },
+                { icon: 'trophy', label: t('reports.trends.bestStreak'), value: streak.best },
+              ]}
+            />
+            <MorningCalendar onOpen={onOpen} />
+          </>
+        }
       />
-      <PeriodPager period={period} stepsBack={stepsBack} onChange={setStepsBack} />
-      <ReadFailure reading={reading} />
-      {reading.status === 'reading' ? (
-        <Spinner />
-      ) : trend.woke + trend.missed > 0 ? (
-        <TrendCards trend={trend} length={length} />
-      ) : (
-        <Banner message={t('reports.trends.none')} />
-      )}
-      <NumberTiles
-        tiles={[
-          { icon: 'flame', label: t('reports.trends.currentStreak'), value: streak.current },
-          { icon: 'trophy', label: t('reports.trends.bestStreak'), value: streak.best },
-        ]}
-      />
-      <MorningCalendar onOpen={onOpen} />
-    </Column>
+    </Body>
   );
 }
 
-const Column = styled.View`
-  gap: ${({ theme }) => theme.space.md}px;
-  padding-top: ${({ theme }) => theme.space.sm}px;
+const Body = styled.View`
+  padding-top: ${({ theme }) => theme.space.md}px;
 `;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { importSound, type ImportRefusal } from '../../../application/usecases/importSound';
 import type { Refusal } from '../../../domain/result';
 import type { Sound } from '../../../domain/sounds/types';
+import { announce } from '../../../hooks/announce';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useShowToast } from '../../../hooks/useShowToast';
 
@@ -34,8 +35,10 @@ export function useSoundImport(
     const result = await importSound(runtime);
     setStatus({ busy: false, refusal: result.ok ? null : result.error });
     if (!result.ok || !result.value) return;
+    // In the picker, a toast would lie over the new row.
+    if (listener.current) announce(t('sounds.added'));
+    else showToast({ message: t('sounds.added') });
     listener.current?.(result.value);
-    showToast({ message: t('sounds.added') });
   }
 
   return { ...status, start };

@@ -12,6 +12,7 @@ import type { Readiness, Verdict } from '../../../domain/readiness/types';
 import { MINUTE } from '../../../domain/time/units';
 import { announce } from '../../../hooks/announce';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useNow } from '../../../hooks/useNow';
 import { useToday } from '../../../hooks/useToday';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
@@ -32,6 +33,7 @@ export function VerdictCard({ readiness: { verdict, nextRing, problems } }: Prop
   const format = useFormat();
   const navigation = useStackNavigation();
   const now = useNow(MINUTE);
+  const { largeText } = useLayoutSize();
   const today = useToday();
   const title = t(`tonight.verdicts.${verdict}`);
   useEffect(() => announce(title), [title]);
@@ -47,7 +49,7 @@ export function VerdictCard({ readiness: { verdict, nextRing, problems } }: Prop
             {t(`tonight.advice.${verdict}`, { count: problems.length })}
           </Text>
         </Words>
-        <IconDisc size={52} {...MARKS[verdict]} />
+        {!largeText && <IconDisc size={52} {...MARKS[verdict]} />}
       </Headline>
       {nextRing ? (
         <Pills>

@@ -8,40 +8,47 @@ import { useDispatch } from '../../../hooks/useRuntime';
 import { SunHalo } from './SunHalo';
 
 interface Props {
+  notice?: ReactNode;
   /** Stands in the middle of the halo. */
   children: ReactNode;
   /** At the foot, under the thumb. */
   actions: ReactNode;
 }
 
-export function DawnLayout({ children, actions }: Props): ReactElement {
+export function DawnLayout({ notice, children, actions }: Props): ReactElement {
   const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
-  const { gutter, isCompact } = useLayoutSize();
+  const { gutter, isCompact, isTablet, largeText } = useLayoutSize();
 
   const noteTouch = (): boolean => {
     dispatch({ type: 'wake/touch' });
     return false;
   };
 
+  const haloSize = isTablet ? 440 : isCompact ? 284 : 336;
+  // Words that outgrow the halo would be crossed by its rim.
+  const hasHalo = !largeText && !(isCompact && notice);
+  const foot = (
+    <Actions style={{ paddingHorizontal: gutter, paddingBottom: insets.bottom + gutter }}>
+      {actions}
+    </Actions>
+  );
+
   return (
     <Backdrop role="main" onStartShouldSetResponderCapture={noteTouch}>
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerStyle={{
-          flexGrow: 1,
-          overflow: 'hidden',
-          paddingHorizontal: gutter,
-          paddingTop: insets.top + gutter,
-          paddingBottom: insets.bottom + gutter,
-        }}
+        contentContainerStyle={{ flexGrow: 1, overflow: 'hidden', paddingTop: insets.top + gutter }}
       >
-        <Middle>
-          <SunHalo size={isCompact ? 284 : 336} />
-          {children}
+        {notice ? <Column style={{ paddingHorizontal: gutter }}>{notice}</Column> : null}
+        <Middle style={{ paddingHorizontal: gutter }}>
+          {hasHalo && <SunHalo size={haloSize} />}
+          <Words style={{ maxWidth: hasHalo ? haloSize * 0.92 : '100%' }}>{children}</Words>
         </Middle>
-        <Actions>{actions}</Actions>
+        {!largeText && foot}
       </ScrollView>
+      {/* However much there is to read, the buttons stay in view. */}
+      {largeText && foot}
     </Backdrop>
   );
 }
@@ -50,13 +57,21 @@ const Middle = styled.View`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
-  gap: ${({ theme }) => theme.space.xs}px;
-  padding: ${({ theme }) => theme.space.lg}px 0;
+  margin: ${({ theme }) => theme.space.sm}px 0;
 `;
 
-const Actions = styled.View`
+const Words = styled.View`
+  align-items: center;
+  gap: ${({ theme }) => theme.space.xs}px;
+`;
+
+const Column = styled.View`
   width: 100%;
-  max-width: 440px;
+  max-width: 488px;
   align-self: center;
+`;
+
+const Actions = styled(Column)`
   gap: 12px;
+  padding-top: ${({ theme }) => theme.space.sm}px;
 `;

@@ -6,6 +6,7 @@ import { Text } from '../../../components/common/Text';
 import type { Instant } from '../../../domain/time/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useDispatch } from '../../../hooks/useRuntime';
+import { useMissionLayout } from '../../missions/hooks/useMissionLayout';
 import { Strip } from './Strip';
 
 interface Props {
@@ -14,14 +15,16 @@ interface Props {
 
 export function EarlyStrip({ ringAt }: Props): ReactElement {
   const { t } = useTranslation();
+  const { textGrowth } = useMissionLayout();
   const format = useFormat();
   const dispatch = useDispatch();
   return (
     <Strip>
-      <Note variant="caption" tone="quiet">
+      <Note variant="caption" maxFontSizeMultiplier={textGrowth} tone="quiet">
         {t('wake.mute.early', { time: format.clockAt(ringAt) })}
       </Note>
       <IconButton
+        variant="soft"
         icon="close"
         label={t('wake.leaveEarly')}
         onPress={() => dispatch({ type: 'wake/abandonEarly' })}

@@ -11,11 +11,13 @@ import { MUTE_MS } from '../../../domain/wake/rules';
 import { useServices } from '../../../hooks/useRuntime';
 import { useSelector } from '../../../hooks/useSelector';
 import { NATIVE_DRIVER } from '../../../theme/motion';
+import { useMissionLayout } from '../../missions/hooks/useMissionLayout';
 import { Strip } from './Strip';
 
 /** Shows the quiet that each move buys running out. */
 export function MuteStrip(): ReactElement {
   const { t } = useTranslation();
+  const { textGrowth } = useMissionLayout();
   const { clock } = useServices();
   const mutedUntil = useSelector(selectMutedUntil);
   const [quietLeft] = useState(() => new Animated.Value(1));
@@ -47,7 +49,7 @@ export function MuteStrip(): ReactElement {
         size={16}
         tone={isLoud ? 'error' : 'quiet'}
       />
-      <Note variant="caption" tone={isLoud ? 'error' : 'quiet'}>
+      <Note variant="caption" maxFontSizeMultiplier={textGrowth} tone={isLoud ? 'error' : 'quiet'}>
         {t(isLoud ? 'wake.mute.loud' : 'wake.mute.quiet')}
       </Note>
       <Fuse aria-hidden>
