@@ -1,3 +1,5 @@
+import { recountProgress } from '../../domain/progress/recount';
+import { EMPTY_TALLY } from '../../domain/progress/tally';
 import { accept } from '../../domain/result';
 import type { Moment } from '../../domain/time/types';
 import { isOpen } from '../../domain/wake/rules';
@@ -44,8 +46,18 @@ const unwrittenSessions = (state: State, zone: string): WakeSession[] =>
     return outcome.playedMission ? earlySessionOf(ring, { now: outcome.at, zone }) : [];
   });
 
+/** Outcomes and the tally are optional in storage, and without both the reports are counted. */
+function withTally(state: State): State {
+  const { tally, outcomes, sessions, achievements, storage } = state;
+  if (tally !== EMPTY_TALLY || Object.keys(outcomes).length > 0) return state;
+  if (storage.faults.tally || storage.faults.outcomes) return state;
+  const reports = Object.values(sessions).filter((session) => !isOpen(session));
+  if (reports.length === 0 && Object.keys(achievements).length === 0) return state;
+  return { ...state, ...recountProgress(reports, state) };
+}
+
 function load(before: State, reading: VaultReading, moment: Moment): State {
-  const read = withReading(before, reading);
+  const read = withTally(withReading(before, reading));
   const whole = withSessions(read, [
     ...rejoinedSessions(before, read),
     ...unwrittenSessions(read, moment.zone),

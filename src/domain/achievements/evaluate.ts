@@ -1,25 +1,22 @@
 import { withEntities, type ById } from '../byId';
 import { MISSION_TYPES } from '../missions/catalog';
 import { streakOf } from '../progress/tally';
-import type { Progress } from '../progress/types';
+import type { Feat, Progress } from '../progress/types';
 import type { Instant } from '../time/types';
 import { ACHIEVEMENTS, type Measure } from './catalog';
 import type { Achievement } from './types';
 
-function take(measure: Measure, { tally, creatures }: Progress): number {
-  switch (measure) {
-    case 'bestStreak':
-      return streakOf(tally).best;
-    case 'missionTypes':
-      return MISSION_TYPES.filter((type) => tally.feats[type]).length;
-    case 'species':
-      return Object.keys(creatures).length;
-    case 'topLevel':
-      return Math.max(0, ...Object.values(creatures).map(({ level }) => level));
-    default:
-      return tally.feats[measure] ?? 0;
-  }
-}
+const FIGURES: Record<Exclude<Measure, Feat>, (progress: Progress) => number> = {
+  bestStreak: ({ tally }) => streakOf(tally).best,
+  missionTypes: ({ tally }) => MISSION_TYPES.filter((type) => tally.feats[type]).length,
+  species: ({ creatures }) => Object.keys(creatures).length,
+  topLevel: ({ creatures }) => Math.max(0, ...Object.values(creatures).map(({ level }) => level)),
+};
+
+export const isFeat = (measure: Measure): measure is Feat => !(measure in FIGURES);
+
+const take = (measure: Measure, progress: Progress): number =>
+  isFeat(measure) ? (progress.tally.feats[measure] ?? 0) : FIGURES[measure](progress);
 
 /** Achievements only move forwards, and keep the date on which they were first unlocked. */
 export function evaluateAchievements(progress: Progress, at: Instant): ById<Achievement> {

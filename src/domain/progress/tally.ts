@@ -1,6 +1,6 @@
 import { withoutIds } from '../byId';
 import type { LocalDate } from '../time/types';
-import type { MorningMark, Outcome, Streak, Tally } from './types';
+import type { Outcome, Streak, Tally } from './types';
 
 const OPEN_MORNINGS = 60;
 
@@ -21,9 +21,8 @@ const streakThrough = ({ mornings, earlierStreak }: Tally, dates: readonly Local
 export const streakOf = (tally: Tally): Streak =>
   streakThrough(tally, Object.keys(tally.mornings).sort());
 
-function withMorning(tally: Tally, date: LocalDate, mark: MorningMark): Tally {
-  if (tally.mornings[date] === 'woke') return tally;
-  const marked = { ...tally, mornings: { ...tally.mornings, [date]: mark } };
+export function withMornings(tally: Tally, mornings: Tally['mornings']): Tally {
+  const marked = { ...tally, mornings: { ...tally.mornings, ...mornings } };
   const settled = Object.keys(marked.mornings).sort().slice(0, -OPEN_MORNINGS);
   return {
     ...marked,
@@ -38,8 +37,8 @@ export function countOutcome(tally: Tally, outcome: Outcome): Tally {
   const feats = { ...tally.feats };
   for (const feat of outcome.feats) feats[feat] = (feats[feat] ?? 0) + 1;
   const counted = { ...tally, sequence: outcome.sequence, feats };
-  if (outcome.morning === null) return counted;
-  return withMorning(counted, outcome.morning, outcome.playedMission ? 'woke' : 'missed');
+  if (outcome.morning === null || tally.mornings[outcome.morning] === 'woke') return counted;
+  return withMornings(counted, { [outcome.morning]: outcome.playedMission ? 'woke' : 'missed' });
 }
 
 export const withoutMiss = (tally: Tally, date: LocalDate): Tally =>
