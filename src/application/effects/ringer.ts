@@ -6,7 +6,12 @@ import type { WakeSession } from '../../domain/wake/types';
 import type { Unsubscribe } from '../../services/types/common';
 import type { Services } from '../../services/types/Services';
 import { selectSound } from '../selectors/sounds';
-import { selectMutedUntil, selectSoundingSession } from '../selectors/wake';
+import {
+  selectMutedUntil,
+  selectRingStrength,
+  selectSoundingSession,
+  type RingStrength,
+} from '../selectors/wake';
 import type { Store } from '../store';
 import { loopSound } from './soundLoop';
 
@@ -24,8 +29,9 @@ export function startRinger(store: Store, services: Services): Unsubscribe {
   let spentMute: Instant | null = null;
   let lastMutedKey: string | null = null;
 
-  function ring(session: WakeSession, fadeMs: number): Unsubscribe {
-    const { soundId, volume, vibrate } = session.settings;
+  function ring(session: WakeSession, strength: RingStrength, fadeMs: number): Unsubscribe {
+    const { soundId } = session.settings;
+    const { volume, vibrate } = strength;
     const startedAt = ringTimeOf(session);
     let elapsedMs = Math.max(0, clock.now() - startedAt);
     let cancelStep: Unsubscribe | undefined;
@@ -68,13 +74,14 @@ export function startRinger(store: Store, services: Services): Unsubscribe {
   }
 
   function ringFor(session: WakeSession | null): void {
-    if (session && ringing?.key === ringKey(session)) return;
+    const strength = selectRingStrength(store.getState());
+    const key = [session && ringKey(session), strength.volume, strength.vibrate].join();
+    if (ringing?.key === key) return;
     ringing?.stop();
     ringing = null;
     if (!session) return;
-    const key = ringKey(session);
-    const fadeMs = key === lastMutedKey ? 0 : session.settings.fadeInSeconds * SECOND;
-    ringing = { key, stop: ring(session, fadeMs) };
+    const fadeMs = ringKey(session) === lastMutedKey ? 0 : session.settings.fadeInSeconds * SECOND;
+    ringing = { key, stop: ring(session, strength, fadeMs) };
   }
 
   function followState(): void {

@@ -1,3 +1,4 @@
+import type { WakeSettings } from '../../domain/alarms/types';
 import type { Instant } from '../../domain/time/types';
 import { MINUTE, SECOND } from '../../domain/time/units';
 import { isOpen, isRinging, MUTE_MS, ringTimeOf, soonestFirst } from '../../domain/wake/rules';
@@ -55,6 +56,17 @@ export function selectSoundingSession(state: State): WakeSession | null {
   return ringing.find(({ id }) => id === state.wake.playingId) ?? ringing[0] ?? null;
 }
 
+export type RingStrength = Pick<WakeSettings, 'volume' | 'vibrate'>;
+
+/** One sound stands for all that ring, so a gentle alarm must not hush the one that backs it up. */
+export const selectRingStrength = memoized(
+  (state) => [selectRingingSessions(state)],
+  (ringing): RingStrength => ({
+    volume: Math.max(0, ...ringing.map(({ settings }) => settings.volume)),
+    vibrate: ringing.some(({ settings }) => settings.vibrate),
+  }),
+);
+
 export const selectMutedUntil = ({ wake, attention }: State): Instant | null =>
   wake.playingId !== null && attention.interactedAt !== null
     ? attention.interactedAt + MUTE_MS
@@ -66,5 +78,5 @@ export function shouldAlertSound(state: State, sessionId: string, now: Instant):
   const sounding = selectSoundingSession(state);
   if (!sounding) return state.rings[sessionId]?.kind === 'recheck';
   const quietSince = Math.max(ringTimeOf(sounding), state.attention.touchedAt ?? 0);
-  return sounding.settings.volume > 0 && Math.abs(now - quietSince) >= UNTOUCHED_MS;
+  return selectRingStrength(state).volume > 0 && Math.abs(now - quietSince) >= UNTOUCHED_MS;
 }

@@ -64,3 +64,15 @@ it('lets a test close only itself', async () => {
   expect(app.stage()).toBe('ringing');
   expect(app.armed('followUp')[0]).toBe(instant('2026-06-01T07:01'));
 });
+
+it('lets no quiet alarm hush the loud one that backs it up', async () => {
+  const app = await bedside({ at: '2026-06-01T06:58' });
+  await app.save('quiet', { volume: 0, vibrate: false });
+  await app.save('loud', { minute: 5, volume: 100 });
+  await app.sleepUntil('2026-06-01T07:00');
+  await app.startMission();
+  await app.until('2026-06-01T07:06');
+  expect(app.phone.speaker.playing()).toMatchObject([{ volume: 1 }]);
+  expect(app.phone.handset.isVibrating()).toBe(true);
+  expect(app.phone.notifier.sounded().at(-1).fireAt).toBe(instant('2026-06-01T07:06'));
+});
