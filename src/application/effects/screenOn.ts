@@ -1,15 +1,16 @@
 import type { Unsubscribe } from '../../services/types/common';
 import type { Handset } from '../../services/types/Handset';
-import { selectMayNotify } from '../selectors/alarms';
+import { selectExtraRings, selectMayNotify } from '../selectors/alarms';
 import { selectSnoozedSessions, selectWakeStage } from '../selectors/wake';
 import type { State } from '../state';
 import type { Store } from '../store';
 
 function needsScreen(state: State): boolean {
   const stage = selectWakeStage(state);
-  // Without notifications, a phone that locks itself would end the snooze for good.
-  const snoozesOnItsOwn = !selectMayNotify(state) && selectSnoozedSessions(state).length > 0;
-  return state.phone.foreground && (snoozesOnItsOwn || (stage !== 'none' && stage !== 'greeting'));
+  const countsDown = selectSnoozedSessions(state).length + selectExtraRings(state).length > 0;
+  // Without notifications, a phone that locks itself would end a snooze or a nap for good.
+  const ringsOnItsOwn = countsDown && !selectMayNotify(state);
+  return state.phone.foreground && (ringsOnItsOwn || (stage !== 'none' && stage !== 'greeting'));
 }
 
 export function keepScreenOn(store: Store, handset: Handset): Unsubscribe {

@@ -78,6 +78,13 @@ const overtakeEarlyMission: Step = (state, { now }) => {
   return withWake(withSessions(state, [playing]), { earlySession: null });
 };
 
+/** One that was left lying has been abandoned, and gives way to whatever else rings. */
+const dropIdleEarlyMission: Step = (state) =>
+  state.wake.earlySession &&
+  selectRingingSessions(state).some((session) => !isBusyInMission(state, ringTimeOf(session)))
+    ? withWake(state, { earlySession: null, playingId: null })
+    : state;
+
 const endMissed: Step = (state, { now }) => {
   const latestAlarmAt = Object.values(state.sessions).reduce(
     (latest, { kind, rangAt }) =>
@@ -112,6 +119,7 @@ const STEPS: readonly Step[] = [
   followZone,
   endSnoozes,
   overtakeEarlyMission,
+  dropIdleEarlyMission,
   endMissed,
   withFreshRings,
   updateScreen,

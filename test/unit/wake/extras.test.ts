@@ -76,6 +76,18 @@ describe('"I\'m already up"', () => {
     await app.complete();
     expect(app.stored('sessions')).toMatchObject([{ rangAt: '2026-06-01T05:00:00.000Z' }]);
   });
+
+  it.each([
+    ['2026-06-01T06:29:45', 'mission'],
+    ['2026-06-01T06:25:00', 'ringing'],
+  ])('begun at %s, is at the %s stage once another alarm rings', async (time, stage) => {
+    const app = await startedAt(time);
+    await app.save('b', { hour: 6, minute: 30 });
+    await app.until('2026-06-01T06:32');
+    expect(app.stage()).toBe(stage);
+    expect(app.phone.speaker.isAudible()).toBe(true);
+    expect(app.armed()[0]).toBe(instant('2026-06-01T07:00'));
+  });
 });
 
 it('naps without a row, and outside the streak', async () => {
@@ -88,4 +100,24 @@ it('naps without a row, and outside the streak', async () => {
   expect(app.stored('alarms')).toEqual([]);
   expect(app.state().tally.mornings).toEqual({});
   expect(app.phone.notifier.scheduled()).toEqual([]);
+});
+
+it('keeps the phone from locking itself on a nap that has no notification', async () => {
+  const app = await bedside({ notifications: 'denied' });
+  await app.act({ type: 'rings/nap', id: 'nap', minutes: 20 });
+  expect(app.phone.handset.isKeptAwake()).toBe(true);
+  await app.act({ type: 'rings/cancel', id: 'nap' });
+  expect(app.phone.handset.isKeptAwake()).toBe(false);
+});
+
+it('keeps only the latest "Still awake?" waiting, so that checks never crowd out alarms', async () => {
+  const app = await bedside();
+  await app.save('a', { awakeCheckMinutes: 15 });
+  await app.save('b', { awakeCheckMinutes: 15, minute: 5 });
+  await app.sleepUntil('2026-06-01T07:00');
+  await app.complete();
+  await app.sleepUntil('2026-06-01T07:05');
+  await app.complete();
+  expect(app.armed('prompt')).toEqual([instant('2026-06-01T07:20')]);
+  expect(app.stored('rings').filter(({ kind }) => kind === 'recheck')).toHaveLength(1);
 });
