@@ -75,8 +75,11 @@ export function handleAlarms(state: State, action: AlarmAction, moment: Moment):
       const alarm = state.alarms[action.id];
       return alarm ? accept(remove(state, alarm, moment)) : refuse('unknownAlarm');
     }
-    case 'alarms/restore':
-      return put(state, action.alarms, moment);
+    case 'alarms/restore': {
+      // One that was switched off since stays off.
+      const alarms = action.alarms.filter(({ id }) => state.alarms[id]?.enabled !== false);
+      return put(state, alarms, moment);
+    }
     case 'alarms/skipNext':
       return changeEnabled(action.ids, (alarm) => {
         const next = comingRings(alarm, state, moment, 1).map(({ date }) => date);

@@ -131,6 +131,18 @@ describe('skipping and pausing', () => {
     expect(app.armed()[0]).toBe(instant('2026-06-01T07:00'));
   });
 
+  it('undoes a skip without switching on an alarm that was switched off since', async () => {
+    const app = await bedside();
+    await app.save('a');
+    await app.save('b', { hour: 8 });
+    const alarms = Object.values(app.state().alarms);
+    await app.act({ type: 'alarms/skipNext', ids: ['a', 'b'] });
+    await app.act({ type: 'alarms/switch', id: 'a', enabled: false });
+    await app.act({ type: 'alarms/restore', alarms });
+    expect(app.stored('alarms').map(({ enabled }) => enabled)).toEqual([false, true]);
+    expect(app.armed()[0]).toBe(instant('2026-06-01T08:00'));
+  });
+
   it('keeps a skip when the label changes, and ends it when the time does', async () => {
     const app = await bedside();
     await app.save('a');
