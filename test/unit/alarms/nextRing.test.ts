@@ -1,5 +1,4 @@
 import { expect, it } from 'vitest';
-import { timesAhead } from '../../../src/domain/alarms/occurrences';
 import { WEEKDAYS } from '../../../src/domain/time/calendar';
 import { bedside } from '../../support/bedside';
 import { instant } from '../../support/fakeClock';
@@ -53,16 +52,14 @@ it.each([
   );
 });
 
-it('rings on exactly the chosen days, for each of the 127 sets', () => {
-  const moment = { now: instant('2026-05-31T00:00'), zone: 'Europe/Berlin' };
+it('rings on exactly the chosen days, for each of the 127 sets', async () => {
+  const app = await bedside({ at: '2026-05-31T00:00' });
   for (let set = 1; set < 128; set += 1) {
     const repeatDays = WEEKDAYS.filter((day) => set & (1 << day));
-    const days = [];
-    for (const { at } of timesAhead({ hour: 7, minute: 0, repeatDays, chosenDate: null }, moment)) {
-      if (at > instant('2026-06-14T00:00')) break;
-      days.push(new Date(at).getUTCDay());
-    }
-    expect(days).toEqual([...repeatDays, ...repeatDays]);
+    await app.save('a', { repeatDays });
+    const week = app.armed().filter((at) => at < instant('2026-06-07T00:00'));
+    expect(week.map((at) => new Date(at).getUTCDay())).toEqual(repeatDays);
+    expect(app.stored('alarms')[0].repeatDays).toEqual(repeatDays);
   }
 });
 

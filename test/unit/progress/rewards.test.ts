@@ -26,7 +26,10 @@ describe('streaks', () => {
       streak: 7,
       achievementIds: ['streak7'],
     });
-    expect(app.state().achievements.streak7.unlockedAt).toBe(instant('2026-03-30T07:02'));
+    expect(app.stored('achievements')).toContainEqual(
+      expect.objectContaining({ id: 'streak7', unlockedAt: '2026-03-30T05:02:00.000Z' }),
+    );
+    expect(app.armed()[0]).toBe(instant('2026-03-31T05:00Z'));
   });
 
   it('pass over a day without an alarm, and stay broken when a missed report is deleted', async () => {
