@@ -1,9 +1,8 @@
-import { withEntities } from '../../domain/byId';
 import type { MissionResult } from '../../domain/missions/types';
 import { completedOutcomes } from '../../domain/progress/outcomes';
 import { accept, refuse } from '../../domain/result';
 import type { Moment } from '../../domain/time/types';
-import { recheckRing } from '../../domain/wake/rings';
+import { recheckRing, withLoneRing } from '../../domain/wake/rings';
 import { isOpen } from '../../domain/wake/rules';
 import { withEvent } from '../../domain/wake/session';
 import type { TimelineEvent, WakeSession } from '../../domain/wake/types';
@@ -23,8 +22,8 @@ function complete(state: State, played: WakeSession, result: MissionResult, mome
   const outcomes = completedOutcomes({ played, closed, result }, state, moment);
   const ended = withOutcomes(withSessions(state, [played]), outcomes);
 
-  const recheck = closed.flatMap((session) => recheckRing(session, moment.now) ?? []).slice(0, 1);
-  const rings = withEntities(ended.rings, recheck);
+  const [recheck] = closed.flatMap((session) => recheckRing(session, moment.now) ?? []);
+  const rings = recheck ? withLoneRing(ended.rings, recheck, moment.now) : ended.rings;
   return withWake(withFreshRings({ ...ended, rings }, moment), {
     playingId: null,
     earlySession: null,

@@ -1,10 +1,10 @@
 import { defaultSettings } from '../../domain/alarms/draft';
 import type { WakeSettings } from '../../domain/alarms/types';
-import { withEntities, withoutIds } from '../../domain/byId';
+import { withoutIds } from '../../domain/byId';
 import { accept, refuse } from '../../domain/result';
 import type { Moment } from '../../domain/time/types';
 import { MINUTE } from '../../domain/time/units';
-import { loneRing } from '../../domain/wake/rings';
+import { loneRing, withLoneRing } from '../../domain/wake/rings';
 import { TEST_DELAY_MS } from '../../domain/wake/rules';
 import { withEvent } from '../../domain/wake/session';
 import type { RingAction } from '../actions';
@@ -27,13 +27,9 @@ function cancel(state: State, id: string, moment: Moment): Handled {
 export function handleRings(state: State, action: RingAction, moment: Moment): Handled {
   const defaults = defaultSettings(state.preferences);
 
-  /** A new test or nap takes the place of one that is still waiting. */
   const start = (kind: 'test' | 'nap', settings: WakeSettings, delayMs: number): Handled => {
     const ring = loneRing(action.id, kind, settings, { ...moment, now: moment.now + delayMs });
-    const waitingIds = Object.values(state.rings)
-      .filter((each) => each.kind === kind && each.scheduledFor > moment.now)
-      .map(({ id }) => id);
-    return accept({ ...state, rings: withEntities(withoutIds(state.rings, waitingIds), [ring]) });
+    return accept({ ...state, rings: withLoneRing(state.rings, ring, moment.now) });
   };
 
   switch (action.type) {

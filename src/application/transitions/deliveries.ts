@@ -32,7 +32,7 @@ function rescuedRing(state: State, delivery: Delivery, moment: Moment): PlannedR
   if (mayBeOnRecord && moment.now - at >= MISSED_AFTER_MS) return undefined;
 
   const rebuilt = rebuiltRing(state, id, moment);
-  if (!mayBeOnRecord) return rebuilt && rebuilt.scheduledFor <= at ? rebuilt : undefined;
+  if (!mayBeOnRecord) return rebuilt;
   if (rebuilt) return { ...rebuilt, scheduledFor: at };
   return loneRing(id, 'alarm', defaultSettings(state.preferences), { ...moment, now: at });
 }

@@ -2,6 +2,7 @@ import { settingsOf } from '../alarms/draft';
 import { occurrencesOf } from '../alarms/occurrences';
 import { ringIdOf } from '../alarms/ringId';
 import type { Alarm, WakeSettings } from '../alarms/types';
+import { withEntities, withoutIds, type ById } from '../byId';
 import { remembered } from '../remembered';
 import type { Instant, Moment } from '../time/types';
 import { MINUTE } from '../time/units';
@@ -65,6 +66,18 @@ export const loneRing = (
   settings,
   armed: false,
 });
+
+/** A new test, nap or recheck takes the place of one of its kind that is still waiting. */
+export function withLoneRing(
+  rings: ById<PlannedRing>,
+  ring: PlannedRing,
+  now: Instant,
+): ById<PlannedRing> {
+  const waitingIds = Object.values(rings)
+    .filter(({ kind, scheduledFor }) => kind === ring.kind && scheduledFor > now)
+    .map(({ id }) => id);
+  return withEntities(withoutIds(rings, waitingIds), [ring]);
+}
 
 /** The ring behind a session's "Still awake?", if it asks. A recheck asks no further. */
 export function recheckRing(session: WakeSession, completedAt: Instant): PlannedRing | null {

@@ -20,7 +20,9 @@ export const covers = (alerts: readonly { dueAt: number }[], at: number) =>
 /** Each alarm's next ring, and every test, nap and "Still awake?" ring. */
 export const promisedRings = (books: Books, evidence: Evidence): Ring[] => [
   ...nextRings(books, presentIn(books, evidence)),
-  ...books.extras.filter(({ at }) => at > evidence.latestClock),
+  ...books.extras.filter(
+    ({ id, at }) => at > evidence.latestClock && !presentIn(books, evidence).hasCome(id),
+  ),
 ];
 
 /** The promised rings that have an alert, and the later ones that the phone holds too. */

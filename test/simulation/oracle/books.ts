@@ -63,10 +63,10 @@ export function withCompletion(
   };
 }
 
-/** A new test or nap takes the place of one that still waits. */
+/** A new one takes the place of one of its kind that still waits. */
 export function withExtra(books: Books, extra: Books['extras'][number], now: number): Books {
   const stays = ({ id, kind, at }: typeof extra) =>
-    id !== extra.id && (kind !== extra.kind || kind === 'recheck' || at <= now);
+    id !== extra.id && (kind !== extra.kind || at <= now);
   return { ...books, extras: [...books.extras.filter(stays), extra] };
 }
 

@@ -12,8 +12,8 @@ export interface Evidence {
   unfinished: readonly ShownSession[];
   /** The state in which each session was last shown. */
   seen: Map<string, ShownSession['state']>;
-  /** Rings that have sounded since the app last acknowledged everything. */
-  heard: Set<string>;
+  /** Rings that have sounded since the app last acknowledged everything, and when. */
+  heard: Map<string, number>;
   /** The furthest that the clock has been with the app running, since then. */
   latestClock: number;
   /** Whether a read has failed since then. */
@@ -32,7 +32,7 @@ export const blankEvidence = (phone: Phone): Evidence => ({
   phone,
   unfinished: [],
   seen: new Map(),
-  heard: new Set(),
+  heard: new Map(),
   latestClock: phone.time.now,
   readFailed: false,
   failures: new Set(),

@@ -12,8 +12,8 @@ export function forUnarmedRing(ring: Ring, view: View, evidence: Evidence) {
   if (schedulingFailed(evidence) && view.notArmedRingIds.includes(ring.id)) {
     return 'not armed, and shown so: a notification call failed';
   }
-  if (!view.readable && !covers(evidence.alertsBefore, ring.at))
-    return 'not armed yet: storage was unreadable';
+  const punctual = evidence.alertsBefore.filter(({ late }) => !late);
+  if (!view.readable && !covers(punctual, ring.at)) return 'not armed yet: storage was unreadable';
 }
 
 export function forStrayAlert({ ringId }: Alert, view: View, { failures, unfinished }: Evidence) {

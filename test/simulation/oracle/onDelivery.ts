@@ -26,7 +26,7 @@ export function reviewDelivery({ doubt, evidence, score, hold }: Inquiry, delive
     hold(broken('kept', `${id} found the tray full`), evidence.strayExcuse);
   if (!('sound' in delivery)) return;
 
-  evidence.heard.add(id);
+  if (!evidence.heard.has(id)) evidence.heard.set(id, delivery.dueAt);
   if (delivery.sound === SYSTEM_TONE) hold(broken('armed', `${id} has no alarm sound`));
   const isLive = (books: Books) =>
     !books.completed.has(id) &&

@@ -9,7 +9,7 @@ import { broken } from './verdict';
 /** A launch that is killed may not have renewed the follow-ups, but must not have removed them. */
 function reviewKilledLaunch({ doubt, evidence, hold }: Inquiry, alerts: readonly Alert[]) {
   const { now, zone } = evidence.phone.time;
-  const ringing = [...evidence.heard].filter((id) =>
+  const ringing = [...evidence.heard.keys()].filter((id) =>
     doubt.all().every((books) => wantedAt(books, id, zone) !== null && !books.snoozes[id]),
   );
   if (ringing.length === 0 || soundsWithinAMinute(alerts, now)) return;

@@ -12,8 +12,9 @@ import type { View } from './view';
 function reviewHeardRings({ evidence, hold }: Inquiry, versions: readonly Books[], view: View) {
   const { heard, visit, failures, phone } = evidence;
   const { now, zone } = phone.time;
-  for (const id of heard) {
-    if (reportOf(view, id) || versions.some(({ deleted }) => deleted.has(id))) continue;
+  for (const [id, heardAt] of heard) {
+    if (heardAt > now || reportOf(view, id) || versions.some(({ deleted }) => deleted.has(id)))
+      continue;
     const finding = broken('reported', `${id} sounded, and has no report`);
     if (versions.every(({ completed }) => completed.has(id))) {
       hold(finding, excuses.REPORT_NEVER_SAVED);

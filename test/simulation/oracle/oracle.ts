@@ -40,6 +40,9 @@ export function createOracle(phone: Phone, score: Score) {
   function attempt(topic: Topic, change: (books: Books) => Books) {
     catchUp();
     doubt.attempt(topic, change);
+    // What the change removes may be disarmed, even if the change itself is then lost.
+    const { armed } = withPassedRings(doubt.all()[0]!, time);
+    doubt.note((books) => ({ ...books, armed }));
   }
 
   function opening() {
@@ -71,13 +74,14 @@ export function createOracle(phone: Phone, score: Score) {
     doubt.note((books) =>
       withAcknowledged(books, view, armedRings(books, alerts, evidence), time.now),
     );
-    Object.assign(evidence, { heard: new Set(), latestClock: time.now, readFailed: false });
+    Object.assign(evidence, { heard: new Map(), latestClock: time.now, readFailed: false });
     // An unfinished session that lies ahead loses its report only once it is missed.
     timeWasChanged &&= evidence.unfinished.length > 0;
   }
 
-  function leave() {
+  function leave(sessions = evidence.unfinished) {
     if (!evidence.visit) return;
+    evidence.unfinished = sessions.filter(isUnfinished);
     catchUp();
     reviewLeaving(inquiry);
     evidence.visit = null;

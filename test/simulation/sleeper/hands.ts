@@ -64,13 +64,18 @@ export function createHands(phone: Phone, oracle: Oracle) {
       return result;
     },
 
-    async open(tapped?: Shown) {
+    /** Android can run the app's code before its window is in front. */
+    async open(tapped: Shown | undefined, startsHidden: boolean) {
       oracle.opening();
       const isCold = !phone.app();
       if (isCold) runtime = createRuntime((services = launch()));
       if (tapped) phone.tap(tapped);
-      if (isCold) void runtime.start();
-      else phone.setForeground(true);
+      if (isCold) {
+        phone.setForeground(!startsHidden);
+        void runtime.start();
+        await wait();
+      }
+      phone.setForeground(true);
       await look();
     },
   };

@@ -88,6 +88,7 @@ const dayStep = weighted(
   [1, deed('callOff', { pick })],
   [4, deed('alreadyUp', { ms: upTo(40 * SECOND), abandon: oneIn(4) })],
   [3, deed('deleteReport', { pick })],
+  [1, deed('crossBorder', { zone: fc.constantFrom(...ZONES) })],
   [2, deed('backUp')],
   [
     1,
@@ -105,6 +106,7 @@ const failureRate = weighted([3, fc.constant(0)], [1, fc.constantFrom(0.05, 0.3,
 const visitOf = <Drawn>(step: fc.Arbitrary<Drawn>) =>
   deed('visit', {
     by: fc.constantFrom('tap', 'tap', 'icon', 'iconAfterSwiping'),
+    startsHidden: oneIn(6),
     steps: fc.array(step, { maxLength: 3 }),
     failureRates: weighted(
       [4, fc.constant(undefined)],

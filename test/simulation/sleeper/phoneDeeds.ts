@@ -1,5 +1,6 @@
 import { IMPORTANCE } from '../phone/android';
 import type { Phone } from '../phone/phone';
+import { MINUTE, SECOND } from '../phone/time';
 import type { Hands } from './hands';
 import type { PhoneDeed } from './life';
 
@@ -8,6 +9,13 @@ function allowSound({ android, ios }: Phone, allowed: boolean) {
   android?.channels.forEach(
     (channel) => (channel.importance = allowed ? IMPORTANCE.HIGH : IMPORTANCE.LOW),
   );
+}
+
+/** The zone changes under the open app, which has a minute to notice. */
+export function crossBorder({ phone, oracle, wait }: Hands, { zone }: { zone: string }) {
+  phone.time.zone = zone;
+  oracle.timeChanged();
+  return wait(MINUTE + SECOND);
 }
 
 /** What happens to the phone behind the app's back. */

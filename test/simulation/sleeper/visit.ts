@@ -3,12 +3,20 @@ import * as alarmSteps from './alarmSteps';
 import * as dataSteps from './dataSteps';
 import { APP_DIED, type Hands } from './hands';
 import type { Step, Visit } from './life';
+import { crossBorder } from './phoneDeeds';
 import { alreadyUp, finishMission, getUp, linger, snooze, startMission } from './wakeSteps';
 
 /** Gives false if there was nothing to do it to. */
 type Act = (hands: Hands, step: never) => unknown;
 
-const WHILE_RINGING: Record<string, Act> = { snooze, startMission, finishMission, linger, getUp };
+const WHILE_RINGING: Record<string, Act> = {
+  snooze,
+  startMission,
+  finishMission,
+  linger,
+  crossBorder,
+  getUp,
+};
 const AFTER_GETTING_UP: Record<string, Act> = { ...alarmSteps, ...dataSteps, alreadyUp };
 
 async function take(hands: Hands, step: Step, score: Score) {
@@ -26,7 +34,8 @@ export async function payVisit(hands: Hands, visit: Visit, score: Score) {
   const { tray } = phone.center;
   if (visit.by === 'iconAfterSwiping') tray.clear();
   const parts = [
-    () => hands.open(visit.by === 'tap' ? [...tray.values()].at(-1) : undefined),
+    () =>
+      hands.open(visit.by === 'tap' ? [...tray.values()].at(-1) : undefined, visit.startsHidden),
     ...visit.steps.map((step) => () => take(hands, step, score)),
   ];
 
@@ -45,5 +54,5 @@ export async function payVisit(hands: Hands, visit: Visit, score: Score) {
   if (visit.leave === 'kill') phone.kill();
   phone.setForeground(false);
   await phone.settle();
-  oracle.leave();
+  oracle.leave(Object.values(hands.state().sessions));
 }

@@ -98,3 +98,14 @@ it('submits everything again when the phone will not say what it holds', async (
   await app.until('2026-06-01T06:02');
   expect(app.armed()[0]).toBe(instant('2026-06-01T07:00'));
 });
+
+it('reports an unstored ring that sounded by the time of a zone since left', async () => {
+  const app = await bedside();
+  app.phone.keyValues.writes.failWhen((key) => key === 'morrowkin.rings');
+  await app.save('a');
+  app.phone.kill();
+  app.phone.keyValues.writes.heal();
+  app.phone.clock.setZone('Europe/London');
+  await app.sleepUntil('2026-06-01T09:00');
+  expect(app.stored('sessions')).toMatchObject([{ id: 'a@2026-06-01T07:00', state: 'missed' }]);
+});
