@@ -10,6 +10,7 @@ import { Coverable } from '../components/layout/Coverable';
 import { LayerHost } from '../components/layout/Layers';
 import { Trouble } from '../components/layout/Trouble';
 import { useSelector } from '../hooks/useSelector';
+import { useTakesTouches } from '../hooks/useTakesTouches';
 import { useWarmUp } from '../hooks/useWarmUp';
 import { WakeFlow } from '../screens/wake/WakeFlow';
 import { NightOnly } from '../theme/NightOnly';
@@ -30,6 +31,8 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
   const [navigating, setNavigating] = useState(!waking);
   if (!waking && !navigating) setNavigating(true);
   useWarmUp(WARM_UPS, !navigating && stage !== 'mission');
+  // A second tap on Snooze would land on the switches of the alarm list.
+  const takesTouches = useTakesTouches({ covered: stage === 'ringing', atFirst: true });
 
   useEffect(() => {
     if (!waking) return;
@@ -41,7 +44,7 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
     <>
       <StatusBar style={waking || mode === 'night' ? 'light' : 'dark'} />
       {navigating && (
-        <Coverable covered={waking}>
+        <Coverable covered={waking || !takesTouches}>
           <ErrorBoundary FallbackComponent={Trouble} onError={onDrawn}>
             <RootNavigator onReady={onDrawn} />
           </ErrorBoundary>

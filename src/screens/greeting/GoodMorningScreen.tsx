@@ -17,9 +17,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSelector } from '../../hooks/useSelector';
+import { useTakesTouches } from '../../hooks/useTakesTouches';
 import { RecheckNotice } from './components/RecheckNotice';
 import { SkipOffer } from './components/SkipOffer';
-import { useTakesTouches } from './hooks/useTakesTouches';
 import { hasRewardRows } from './logic/rewardRows';
 import { RewardList } from './RewardList';
 
