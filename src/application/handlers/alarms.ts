@@ -32,8 +32,9 @@ function save(state: State, id: string, typed: AlarmDraft, moment: Moment): Hand
   const known = state.alarms[id];
   const base = known ?? { id, createdAt: moment.now, scheduledIds: [], ...UNINTERRUPTED };
   // Whoever sets a new time expects it to ring, so that ends a skip or a pause.
-  const retimed = known && timingOf(known) !== timingOf(draft) && UNINTERRUPTED;
-  const edited = { ...base, ...draft, ...retimed, enabled: true, dueDate: null };
+  const retimed = known &&
+    timingOf(known) !== timingOf(draft) && { ...UNINTERRUPTED, dueDate: null };
+  const edited = { dueDate: null, ...base, ...draft, ...retimed, enabled: true };
   const alarm = switchedOn(edited, state, moment);
   if (alarm.chosenDate !== draft.chosenDate) return refuse('datePassed', 'chosenDate');
   return put(state, [alarm], moment);

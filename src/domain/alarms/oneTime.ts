@@ -15,6 +15,9 @@ function withDueDate(alarm: Alarm, records: RingRecords, moment: Moment): Alarm 
 }
 
 export function switchedOn(alarm: Alarm, records: RingRecords, moment: Moment): Alarm {
+  // A one-time alarm whose ring is under way gets no second one.
+  const session = alarm.dueDate && records.sessions[ringIdOf(alarm, alarm.dueDate)];
+  if (alarm.enabled && session && isOpen(session)) return alarm;
   const on = { ...alarm, enabled: true, dueDate: null };
   return isOneTime(on) ? withDueDate(on, records, moment) : on;
 }

@@ -40,6 +40,7 @@ export interface Ring {
 export interface Present extends Pick<Time, 'now' | 'zone'> {
   /** Whether a ring is completed or still unfinished. Such a one never comes again. */
   hasCome(ringId: string): boolean;
+  isUnfinished(ringId: string): boolean;
 }
 
 const pad = (value: number) => String(value).padStart(2, '0');
@@ -86,6 +87,7 @@ export function nextRingOf(alarm: AlarmNote, present: Present): Ring | null {
 
 function turnedOn(alarm: AlarmNote, dated: Day | null, present: Present): AlarmNote {
   if (alarm.weekdays.length > 0) return { ...alarm, on: true, due: null };
+  if (alarm.due !== null && present.isUnfinished(nameRing(alarm, alarm.due))) return alarm;
   const keepsDate = dated !== null && isToCome(alarm, dated, present);
   let due = keepsDate ? dated : firstPossibleDay(alarm, present);
   while (!isToCome(alarm, due, present)) due += 1;

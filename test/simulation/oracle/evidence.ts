@@ -44,6 +44,7 @@ export const presentIn = (books: Books, { phone, unfinished }: Evidence): Presen
   now: phone.time.now,
   zone: phone.time.zone,
   hasCome: (id) => books.completed.has(id) || unfinished.some((session) => session.id === id),
+  isUnfinished: (id) => unfinished.some((session) => session.id === id),
 });
 
 export interface Alert {

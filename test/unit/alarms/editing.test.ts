@@ -89,6 +89,21 @@ describe('a one-time alarm', () => {
   });
 
   it.each([
+    ['relabeled', (app) => app.save('a', { ...ONCE, label: 'Train' }), []],
+    ['paused', (app) => app.act({ type: 'alarms/pause', ids: ['a'], until: '2026-06-08' }), []],
+    ['given a new time', (app) => app.save('a', { ...ONCE, hour: 9 }), ['2026-06-01T09:00']],
+  ])('rings again only at a new time, when %s during its snooze', async (_, change, rings) => {
+    const app = await bedside();
+    await app.save('a', ONCE);
+    await app.sleepUntil('2026-06-01T07:01');
+    await app.snooze();
+    await change(app);
+    await app.complete();
+    expect(app.stored('alarms')[0].enabled).toBe(rings.length > 0);
+    expect(app.armed()).toEqual(rings.map((time) => instant(time)));
+  });
+
+  it.each([
     ['granted', ['missed']],
     ['denied', []],
   ])('goes off when left until 08:01 with notifications %s', async (notifications, reports) => {
