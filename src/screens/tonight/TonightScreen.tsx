@@ -21,29 +21,31 @@ export function TonightScreen(): ReactElement {
   const [readiness, inspectAgain] = useReadiness(INSPECT_EVERY_MS);
   const remedy = useRemedy(readiness?.nextRing ?? null);
 
+  const problems = readiness?.problems ?? [];
+  const byEar = readiness && <UnseenGroup ring={readiness.nextRing} />;
+  const toFix = problems.map((problem) => (
+    <ProblemRow
+      key={problem.concern}
+      problem={problem}
+      onFix={() => remedy(problem.concern).then(inspectAgain)}
+    />
+  ));
+
   return (
     <Page title={t('common.readyForTonight')} onBack={navigation.goBack} wide>
       {readiness ? (
-        <Columns
-          first={
-            <>
-              <VerdictCard readiness={readiness} />
-              {readiness.problems.map((problem) => (
-                <ProblemRow
-                  key={problem.concern}
-                  problem={problem}
-                  onFix={() => remedy(problem.concern).then(inspectAgain)}
-                />
-              ))}
-            </>
-          }
-          second={
-            <>
-              <UnseenGroup ring={readiness.nextRing} />
-              <ClearedGroup readiness={readiness} />
-            </>
-          }
-        />
+        <>
+          <VerdictCard readiness={readiness} />
+          <Columns
+            first={toFix.length > 0 ? toFix : byEar}
+            second={
+              <>
+                {toFix.length > 0 && byEar}
+                <ClearedGroup readiness={readiness} />
+              </>
+            }
+          />
+        </>
       ) : (
         <Spinner />
       )}

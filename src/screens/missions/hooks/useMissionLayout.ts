@@ -1,4 +1,5 @@
 import { useTheme } from 'styled-components/native';
+import { clamp } from '../../../domain/bounds';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 
 interface MissionLayout {
@@ -15,8 +16,8 @@ interface MissionLayout {
 
 /** The least that holds the full-size layout with a note, between the phone's own bars. */
 const ROOMY = { width: 360, height: 720 };
-/** On a tablet a mission keeps about this size, in the middle of the screen. */
-const LARGEST = { width: 480, height: 820 };
+/** On a tablet a mission keeps a phone's proportions, in the middle of the screen. */
+const TABLET = { width: { min: 480, max: 600 }, widthPerHeight: 0.52, height: 1080 };
 
 export function useMissionLayout(): MissionLayout {
   const { width, height, isTablet, gutter } = useLayoutSize();
@@ -24,7 +25,8 @@ export function useMissionLayout(): MissionLayout {
   const sideways = width > height && !isTablet;
   const isCompact = width < ROOMY.width || height < ROOMY.height;
   const gap = isCompact ? space.sm : space.md;
-  const paddingHorizontal = sideways ? gutter : Math.max(gutter, (width - LARGEST.width) / 2);
+  const widest = clamp(height * TABLET.widthPerHeight, TABLET.width);
+  const paddingHorizontal = sideways ? gutter : Math.max(gutter, (width - widest) / 2);
   return {
     sideways,
     isCompact,
@@ -34,6 +36,6 @@ export function useMissionLayout(): MissionLayout {
     gap,
     textGrowth: isTablet ? 2 : isCompact ? 1.3 : 1.5,
     paddingHorizontal,
-    paddingVertical: Math.max(gap + space.xs, isTablet ? (height - LARGEST.height) / 2 : 0),
+    paddingVertical: Math.max(gap + space.xs, isTablet ? (height - TABLET.height) / 2 : 0),
   };
 }

@@ -21,7 +21,7 @@ interface Props extends Pick<ViewProps, 'style'> {
 
 export function MissionChoice({ mission, chosen, upright, onPress, style }: Props): ReactElement {
   const { t } = useTranslation();
-  const { isTablet } = useLayoutSize();
+  const { isTablet, isCompact } = useLayoutSize();
   const name = t(`missions.names.${mission.type}`);
   const blurb = t(`missions.blurbs.${mission.type}`);
   const settings = describeMission(mission, t);
@@ -41,7 +41,7 @@ export function MissionChoice({ mission, chosen, upright, onPress, style }: Prop
         </Text>
         {chosen && <Chosen tone="solid" icon="checkmark" label={settings} />}
       </Words>
-      {!upright && <Icon name="chevron-forward" size={18} tone="quiet" />}
+      {!upright && !isCompact && <Icon name="chevron-forward" size={18} tone="quiet" />}
     </Body>
   );
 }

@@ -6,6 +6,7 @@ import { RowGroup } from '../../../components/common/RowGroup';
 import { moveById } from '../../../domain/creatures/moves';
 import type { BundledSpecies } from '../../../domain/creatures/species';
 import { BEATS } from '../../../domain/missions/battle';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 
 interface Props {
   species: BundledSpecies;
@@ -18,25 +19,28 @@ export function BattleFacts({ species }: Props): ReactElement {
     <>
       <RowGroup heading={t('progress.creature.moves')}>
         {species.moves.map(moveById).map(({ id, element }) => (
-          <GroupRow
-            key={id}
-            label={t(`creatures.moves.${id}`)}
-            trailing={<ElementPill element={element} />}
-          />
+          <ElementRow key={id} label={t(`creatures.moves.${id}`)} element={element} />
         ))}
       </RowGroup>
       <RowGroup heading={t('progress.creature.matchUps')}>
         <GroupRow label={t('progress.creature.hitPoints')} value={String(species.baseHp)} />
         <GroupRow label={t('progress.creature.attack')} value={String(species.baseAtk)} />
-        <GroupRow
-          label={t('progress.creature.strongAgainst')}
-          trailing={<ElementPill element={prey} />}
-        />
-        <GroupRow
-          label={t('progress.creature.weakAgainst')}
-          trailing={<ElementPill element={BEATS[prey]} />}
-        />
+        <ElementRow label={t('progress.creature.strongAgainst')} element={prey} />
+        <ElementRow label={t('progress.creature.weakAgainst')} element={BEATS[prey]} />
       </RowGroup>
     </>
+  );
+}
+
+interface ElementRowProps extends Pick<BundledSpecies, 'element'> {
+  label: string;
+}
+
+function ElementRow({ label, element }: ElementRowProps): ReactElement {
+  const { t } = useTranslation();
+  return useLayoutSize().largeText ? (
+    <GroupRow label={label} value={t(`creatures.elements.${element}`)} />
+  ) : (
+    <GroupRow label={label} trailing={<ElementPill element={element} />} />
   );
 }

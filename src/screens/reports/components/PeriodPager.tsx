@@ -28,7 +28,7 @@ export function PeriodPager({
     length === 'year'
       ? [format.month(monthOf(from)), format.month(monthOf(to))]
       : [format.date(from, 'dayMonth'), format.date(to, 'dayMonthYear')];
-  const range = ends.join(' – ');
+  const range = ends.map((end) => end.replaceAll(' ', '\u00a0')).join(' – ');
 
   useEffect(() => announce(range), [range]);
 

@@ -53,7 +53,7 @@ export function ReportHero({ report }: Props): ReactElement {
         <Pill icon="alarm-outline" label={ringTitle(report, t)} />
         <Pill icon={missionIcon(mission)} label={t(`missions.names.${mission}`)} />
       </Pills>
-      {phases.length > 0 && <PhaseBar phases={phases} />}
+      {phases.length > 1 && <PhaseBar phases={phases} />}
     </Hero>
   );
 }

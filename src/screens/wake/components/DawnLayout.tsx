@@ -43,7 +43,7 @@ export function DawnLayout({ notice, children, actions }: Props): ReactElement {
         {notice ? <Column style={{ paddingHorizontal: gutter }}>{notice}</Column> : null}
         <Middle style={{ paddingHorizontal: gutter }}>
           {hasHalo && <SunHalo size={haloSize} />}
-          <Words style={{ maxWidth: hasHalo ? haloSize * 0.92 : '100%' }}>{children}</Words>
+          <Words style={{ maxWidth: hasHalo ? haloSize * 0.96 : '100%' }}>{children}</Words>
         </Middle>
         {!largeText && foot}
       </ScrollView>
