@@ -1,26 +1,24 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ViewProps, ViewStyle } from 'react-native';
 import { styled, ThemeProvider } from 'styled-components/native';
 import { heroTheme } from '../../theme/theme';
 
+// On iOS a LinearGradient clips to its bounds, and would cut its own shadow off.
+const FINISH: ViewStyle = {
+  backgroundImage: `linear-gradient(120deg, ${heroTheme.colors.heroFrom}, ${heroTheme.colors.heroTo})`,
+  boxShadow: heroTheme.shadow.raised,
+};
+
 /** The chocolate card that leads a page. Its content gets light tokens by day and by night. */
 export function HeroCard({ style, ...viewProps }: ViewProps): ReactElement {
-  const { colors, shadow } = heroTheme;
   return (
     <ThemeProvider theme={heroTheme}>
-      <Gradient
-        colors={[colors.heroFrom, colors.heroTo]}
-        start={[0, 0]}
-        end={[1, 1]}
-        style={[{ boxShadow: shadow.raised }, style]}
-        {...viewProps}
-      />
+      <Body style={[FINISH, style]} {...viewProps} />
     </ThemeProvider>
   );
 }
 
-const Gradient = styled(LinearGradient)`
+const Body = styled.View`
   padding: ${({ theme }) => theme.space.lg}px;
   border-radius: ${({ theme }) => theme.radius.hero}px;
 `;

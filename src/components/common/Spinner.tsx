@@ -4,7 +4,9 @@ import { styled, useTheme } from 'styled-components/native';
 
 export function Spinner(): ReactElement {
   const { t } = useTranslation();
-  return <Wheel aria-label={t('common.loading')} color={useTheme().colors.control} />;
+  return (
+    <Wheel accessible accessibilityLabel={t('common.loading')} color={useTheme().colors.control} />
+  );
 }
 
 const Wheel = styled.ActivityIndicator`

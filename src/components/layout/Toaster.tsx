@@ -101,21 +101,22 @@ const Dock = styled.View`
 `;
 
 const Slip = styled(Animated.View)<{ $error: boolean }>`
-  min-height: 52px;
-  flex-direction: row;
+  flex-flow: row wrap;
   align-items: center;
-  gap: 10px;
-  padding: 0 ${({ theme }) => theme.space.md}px;
+  justify-content: flex-end;
+  column-gap: 10px;
+  padding: ${({ theme }) => `${theme.space.xs}px ${theme.space.md}px`};
   border-radius: ${({ theme }) => theme.radius.card}px;
   background-color: ${({ theme, $error }) => ($error ? theme.colors.danger : theme.colors.control)};
 `;
 
 const Message = styled(Text)`
-  flex: 1;
+  flex: 1 0 104px;
   padding: 12px 0;
 `;
 
 const Undo = styled(Tappable)`
+  min-height: ${({ theme }) => theme.size.target}px;
   align-self: stretch;
   justify-content: center;
   margin-right: -${({ theme }) => theme.space.md}px;

@@ -9,11 +9,14 @@ interface Props {
   children: ReactNode;
 }
 
+// A phone would take a width in percent from the room around the portrait, not from the portrait.
+const SETTLED = [{ translateY: '3%' }, { scale: 0.96 }] as const;
+
 /** A creature in front of a disc of its element's color. */
 export function Portrait({ element, children }: Props): ReactElement {
   return (
     <View>
-      <Disc style={{ backgroundColor: ELEMENT_COLORS[element].soft }} />
+      <Disc style={{ backgroundColor: ELEMENT_COLORS[element].soft, transform: SETTLED }} />
       <View>{children}</View>
     </View>
   );
@@ -21,9 +24,9 @@ export function Portrait({ element, children }: Props): ReactElement {
 
 const Disc = styled.View`
   position: absolute;
-  top: 5%;
-  left: 2%;
-  width: 96%;
-  height: 96%;
+  top: 0;
+  right: 0;
+  bottom: 0;
+  left: 0;
   border-radius: ${({ theme }) => theme.radius.round}px;
 `;
