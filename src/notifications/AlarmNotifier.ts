@@ -1,3 +1,4 @@
+import type { Obstacle } from '../domain/readiness/types';
 import type { BundledSoundId } from '../domain/sounds/bundled';
 import type { Instant } from '../domain/time/types';
 import type { PermissionState, Unsubscribe } from '../services/types/common';
@@ -14,15 +15,6 @@ export interface AlarmAlert {
   soundId: BundledSoundId | null;
   vibrate: boolean;
 }
-
-/** Something that the phone reports and that can silence or delay a ring. */
-export type DeliveryObstacle =
-  | 'inexactAlarms'
-  | 'channelBlocked'
-  | 'channelSilenced'
-  | 'doNotDisturb'
-  | 'soundsOff'
-  | 'alertsOff';
 
 export type AlertTone = Pick<AlarmAlert, 'soundId' | 'vibrate'>;
 
@@ -44,7 +36,7 @@ export interface AlarmNotifier {
   getDeliveredIds(): Promise<string[]>;
   clearDelivered(): Promise<void>;
   /** Has an entry for each obstacle that this phone can report: true where it is in the way. */
-  inspect(tone: AlertTone): Promise<Partial<Record<DeliveryObstacle, boolean>>>;
+  inspect(tone: AlertTone): Promise<Partial<Record<Obstacle, boolean>>>;
   /** Opens the system's page for an obstacle, or without one the app's notification settings. */
-  openSettings(target?: { obstacle: DeliveryObstacle; tone: AlertTone }): Promise<void>;
+  openSettings(target?: { obstacle: Obstacle; tone: AlertTone }): Promise<void>;
 }

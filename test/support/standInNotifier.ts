@@ -1,4 +1,5 @@
-import type { AlarmAlert, DeliveryObstacle } from '../../src/notifications/AlarmNotifier';
+import type { Obstacle } from '../../src/domain/readiness/types';
+import type { AlarmAlert } from '../../src/notifications/AlarmNotifier';
 import type { PermissionState } from '../../src/services/types/common';
 import type { FakeClock } from './fakeClock';
 import { createFaults } from './faults';
@@ -11,7 +12,7 @@ export type TimedAlert = AlarmAlert & { fireAt: number };
 export interface NotifierOptions {
   notifications?: PermissionState;
   capacity?: number;
-  obstacles?: Partial<Record<DeliveryObstacle, boolean>>;
+  obstacles?: Partial<Record<Obstacle, boolean>>;
 }
 
 export function createStandInNotifier(
@@ -27,7 +28,7 @@ export function createStandInNotifier(
   const pending = new Map<string, { alert: TimedAlert; disarm(): void }>();
   const tray = new Map<string, TimedAlert>();
   const sounded: TimedAlert[] = [];
-  const settingsOpened: (DeliveryObstacle | 'notifications')[] = [];
+  const settingsOpened: (Obstacle | 'notifications')[] = [];
   let launchTap: string | null = null;
 
   function drop(id: string) {
@@ -75,7 +76,7 @@ export function createStandInNotifier(
     getDeliveredIds: async () => [...tray.keys()],
     clearDelivered: async () => tray.clear(),
     inspect: async () => ({ ...obstacles }),
-    async openSettings(target?: { obstacle: DeliveryObstacle }) {
+    async openSettings(target?: { obstacle: Obstacle }) {
       settingsOpened.push(target?.obstacle ?? 'notifications');
     },
 

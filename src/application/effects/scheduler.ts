@@ -22,7 +22,7 @@ export function createScheduler({ notifier, handset }: Services): Scheduler {
   const submitted = new Map<string, PlannedAlert>();
   const understoodIds = new Set<string | null>();
   let listed = new Set<string>();
-  let inexact = false;
+  let inexact: boolean | null = false;
   let lastVoice: Voice | undefined;
 
   /** While records are unreadable, a notification that they might explain is left alone. */
@@ -48,10 +48,10 @@ export function createScheduler({ notifier, handset }: Services): Scheduler {
 
   /** Allowing exact alarms does not make exact those that were scheduled without. */
   async function noticeExactness(tone: AlertTone): Promise<void> {
-    const obstacles = await notifier.inspect(tone).catch(() => undefined);
-    if (!obstacles || inexact === Boolean(obstacles.inexactAlarms)) return;
-    inexact = !inexact;
-    submitted.clear();
+    const obstacles = await notifier.inspect(tone).catch(() => null);
+    const answer = obstacles && Boolean(obstacles.inexactAlarms);
+    if (answer === null || answer !== inexact) submitted.clear();
+    inexact = answer;
   }
 
   return async (plan, state) => {

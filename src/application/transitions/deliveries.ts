@@ -20,7 +20,9 @@ function rebuiltRing(state: State, id: string, { zone }: Moment): PlannedRing | 
   const alarm = parts && state.alarms[parts.alarmId];
   if (!alarm) return undefined;
   const justBefore = { now: instantOf(parts.date, alarm, zone) - 1, zone };
-  return comingRings(alarm, state, justBefore, 1).find((ring) => ring.id === id);
+  // A one-time alarm goes off as its time passes, but keeps its date.
+  const enabled = alarm.enabled || alarm.dueDate !== null;
+  return comingRings({ ...alarm, enabled }, state, justBefore, 1).find((ring) => ring.id === id);
 }
 
 /** A notification whose record was never written, or cannot be read, must wake all the same. */

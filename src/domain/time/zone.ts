@@ -4,17 +4,27 @@ import { DAY, HOUR, MINUTE } from './units';
 
 type OffsetReader = (at: Instant) => number;
 
+const FIELDS: Intl.DateTimeFormatOptions = {
+  hour12: false,
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+};
+
+function formatterFor(timeZone: string): Intl.DateTimeFormat {
+  try {
+    return new Intl.DateTimeFormat('en-US', { ...FIELDS, timeZone });
+  } catch {
+    // Hermes refuses some names that phones report. The zone is the phone's own, so the default does.
+    return new Intl.DateTimeFormat('en-US', FIELDS);
+  }
+}
+
 // Hermes's Date keeps the zone that the app started in, so offsets come from Intl, by zone name.
 function createOffsetReader(timeZone: string): OffsetReader {
-  const formatter = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    hour12: false,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    minute: 'numeric',
-  });
+  const formatter = formatterFor(timeZone);
   const measure: OffsetReader = (at) => {
     const fields = formatter.format(at).split(/\D+/).map(Number);
     const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = fields;

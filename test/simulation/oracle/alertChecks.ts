@@ -27,6 +27,7 @@ export const promisedRings = (books: Books, evidence: Evidence): Ring[] => [
 
 /** The promised rings that have an alert, and the later ones that the phone holds too. */
 export function armedRings(books: Books, alerts: readonly Alert[], evidence: Evidence): Ring[] {
+  if (evidence.phone.center.permission !== 'granted') return [];
   const { now, zone, hasCome } = presentIn(books, evidence);
   const later = [...new Set(alerts.map(({ ringId }) => ringId))].map((id) => ({
     id,

@@ -16,6 +16,8 @@ export interface Books {
   deleted: ReadonlySet<string>;
   wakes: number;
   xp: number;
+  /** Set by a mission won while earlier outcomes were unreadable, whose reward may not add up. */
+  beforeBlindReward?: { wakes: number; xp: number };
 }
 
 export const BLANK_BOOKS: Books = {
@@ -50,16 +52,17 @@ export function withCompletion(
   books: Books,
   closed: readonly { id: string; kind: string }[],
   xp: number,
-  storageWorks: boolean,
+  storage: { unsaved: boolean; faults: { outcomes?: string } },
 ): Books {
   const earns = closed.some(({ id, kind }) => kind !== 'recheck' && !books.completed.has(id));
   const ids = closed.map(({ id }) => id);
   return {
     ...books,
     completed: including(books.completed, ids),
-    reported: including(books.reported, storageWorks ? ids : []),
+    reported: including(books.reported, storage.unsaved ? [] : ids),
     wakes: books.wakes + (earns ? 1 : 0),
     xp: books.xp + (earns ? xp : 0),
+    beforeBlindReward: books.beforeBlindReward ?? (storage.faults.outcomes ? books : undefined),
   };
 }
 

@@ -37,4 +37,6 @@ export const CHANGE_CUT_SHORT = 'sounded after a change that a kill cut short';
 
 export const REPORT_NEVER_SAVED = 'completed, no report: the app said that it could not save';
 
+export const EARNED_BLIND = 'reward lost: it was earned while earlier outcomes were unreadable';
+
 export const NEVER_RECORDED = 'sounded, no report: not recorded as armed, and gone from the tray';

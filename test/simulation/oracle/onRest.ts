@@ -33,7 +33,11 @@ export function reviewRecords(inquiry: Inquiry, view: View) {
   const matching = versions.filter((_, index) => !findings[index]);
   if (matching.length === 0) return hold(findings[0]);
   doubt.narrowTo(matching, view.saved);
-  if (view.saved) reviewHeardRings(inquiry, matching, view);
+  if (!view.saved) return;
+  reviewHeardRings(inquiry, matching, view);
+  if (matching.every(({ wakes, xp }) => view.wakes < wakes || view.xp < xp)) {
+    hold(broken('reported', 'A reward is missing'), excuses.EARNED_BLIND);
+  }
 }
 
 export function reviewAlerts(

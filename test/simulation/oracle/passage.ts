@@ -43,5 +43,8 @@ export function withAcknowledged(books: Books, view: View, armed: Ring[], now: n
     extras: books.extras.filter(({ id, at }) => at > now && view.extras.some((e) => e.id === id)),
     snoozes: Object.fromEntries(snoozed.map(({ id }) => [id, books.snoozes[id]])),
     reported: including(books.reported, Object.keys(view.recent)),
+    wakes: view.wakes,
+    xp: view.xp,
+    beforeBlindReward: undefined,
   };
 }

@@ -57,7 +57,7 @@ export async function finishMission(hands: Hands) {
     result: type === 'battle' ? VICTORY : { type },
   });
   oracle.attempt('missions', (books) =>
-    withCompletion(books, closed, type === 'battle' ? VICTORY_XP : 0, !state().storage.unsaved),
+    withCompletion(books, closed, type === 'battle' ? VICTORY_XP : 0, state().storage),
   );
 
   const asking = closed.find(({ settings }) => settings.awakeCheckMinutes !== null);

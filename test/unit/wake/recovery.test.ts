@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { bedside } from '../../support/bedside';
 import { instant } from '../../support/fakeClock';
 
@@ -108,4 +108,24 @@ it('reports an unstored ring that sounded by the time of a zone since left', asy
   app.phone.clock.setZone('Europe/London');
   await app.sleepUntil('2026-06-01T09:00');
   expect(app.stored('sessions')).toMatchObject([{ id: 'a@2026-06-01T07:00', state: 'missed' }]);
+});
+
+it('rings for a one-time alarm whose ring was scheduled but never stored', async () => {
+  const app = await bedside();
+  app.phone.keyValues.writes.failWhen((key) => key === 'morrowkin.rings');
+  await app.save('a', { repeatDays: [] });
+  app.phone.kill();
+  app.phone.keyValues.writes.heal();
+  await app.sleepUntil('2026-06-01T07:01');
+  expect(app.stage()).toBe('ringing');
+  expect(app.stored('alarms')).toMatchObject([{ enabled: true }]);
+});
+
+it('submits everything again when it cannot tell whether alarms have become exact', async () => {
+  const app = await bedside({ obstacles: { inexactAlarms: true } });
+  await app.save('a');
+  const schedule = vi.spyOn(app.phone.notifier, 'schedule');
+  app.phone.notifier.inspect = () => Promise.reject(new Error('No answer'));
+  await app.setForeground(false);
+  expect(schedule).toHaveBeenCalledTimes(app.phone.notifier.capacity);
 });
