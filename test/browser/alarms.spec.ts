@@ -31,7 +31,8 @@ test('a finger swipes a row away, and Undo outlasts a reload', async ({ page, op
   const rows = page.getByTestId('alarm-row');
   await drag(rows.first(), { dx: -170, dy: 20 });
   await expect(rows).toHaveText([/09:01/]);
-  await button(page, 'Undo').tap();
+  // Chromium spends a tap that closely follows a fling on stopping it, so this is a click.
+  await button(page, 'Undo').click();
   await expect(rows).toHaveCount(2);
   await page.reload();
   await expect(rows).toHaveText([/09:00/, /09:01/]);
@@ -133,8 +134,8 @@ test('the volume follows a finger and is kept', async ({ page, openApp }) => {
   await page.getByTestId('alarm-row').tap();
   await drag(volume, { dx: 160 });
   await expect(volume).toHaveAttribute('aria-valuenow', '100');
-  await button(page, 'Save').tap();
-  await page.getByTestId('alarm-row').tap();
+  await button(page, 'Save').click();
+  await page.getByTestId('alarm-row').click();
   await expect(volume).toHaveAttribute('aria-valuenow', '100');
 });
 

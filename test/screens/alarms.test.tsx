@@ -439,9 +439,9 @@ describe("a row's actions", () => {
 
   test('"I\'m already up" comes two hours before a ring, and its mission clears that ring', async () => {
     await launch({ alarms: [DAILY], at: '2026-06-01T04:59' });
-    expect(screen.queryByText("I'm already up")).toBeNull();
+    expect(screen.queryByText('I’m already up')).toBeNull();
     await app.advanceTo('2026-06-01T05:00');
-    await press("I'm already up");
+    await press('I’m already up');
     expect(armed()[0]).toBe(MONDAY);
     await solveQuestions(3);
     await app.advance(2000);
@@ -456,7 +456,7 @@ describe('rings without a row', () => {
     await press('Nap');
     await press(/^20\s+min/);
     await app.advance(5000);
-    expect(screen.getByTestId('pending-ring')).toHaveTextContent(/Nap · 06:20Rings in 19:55/);
+    expect(screen.getByTestId('pending-ring')).toHaveTextContent(/Nap · 06:20Rings in 19 min 55 s/);
     expect([app.stored('alarms'), armed()]).toEqual([[], [instant('2026-06-01T06:20')]]);
     await press('Cancel nap');
     expect([app.stored('rings'), app.scheduled()]).toEqual([[], []]);
@@ -468,7 +468,7 @@ describe('rings without a row', () => {
     await solveQuestions(3);
     await app.advance(2000);
     await app.relaunch();
-    expect(screen.getByTestId('awake-check')).toHaveTextContent(/07:05Asks in 4:5/);
+    expect(screen.getByTestId('awake-check')).toHaveTextContent(/07:05Asks in 4 min/);
     expect(app.stored('rings')).toMatchObject([{ kind: 'recheck' }]);
     expect(armed()).toHaveLength(1);
   });

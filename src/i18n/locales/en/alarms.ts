@@ -3,7 +3,7 @@ export const alarms = {
   dayAndTime: '{{day}}, {{time}}',
   ringsIn: 'Rings in {{span}}',
   timeLeft: 'left',
-  alreadyUp: "I'm already up",
+  alreadyUp: 'I’m already up',
   backupAdvice: 'Keep a backup alarm for important mornings',
   laterRingsOnly: 'This changes later rings only. The snoozed alarm still needs its mission.',
   next: {
@@ -19,7 +19,7 @@ export const alarms = {
   },
   permission: {
     title: 'Notifications are off',
-    message: "Alarms can't ring while Morrowkin is closed or the screen is locked.",
+    message: 'Alarms can’t ring while Morrowkin is closed or the screen is locked.',
     allow: 'Allow notifications',
   },
   days: {
@@ -61,7 +61,7 @@ export const alarms = {
   refused: {
     limit: 'You have {{limit}} alarms, which is the limit. Delete one to make room.',
     outdated: 'That ring has changed or passed, so nothing was done.',
-    settings: "Settings didn't open. Allow notifications for Morrowkin in your system settings.",
+    settings: 'Settings didn’t open. Allow notifications for Morrowkin in your system settings.',
   },
   snooze: {
     title: 'Snoozed',

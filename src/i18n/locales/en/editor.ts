@@ -44,11 +44,11 @@ export const editor = {
     minute: 'Enter minutes from {{min}} to {{max}}.',
     labelTooLong: 'Shorten the label to {{limit}} characters or fewer.',
     datePassed: 'That date and time have passed. Pick a later one.',
-    invalid: "This setting can't be saved as it is. Choose it again.",
+    invalid: 'This setting can’t be saved as it is. Choose it again.',
   },
   discard: {
     title: 'Discard your changes?',
-    message: "What you changed in this alarm hasn't been saved.",
+    message: 'What you changed in this alarm hasn’t been saved.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -28,7 +28,8 @@ interface Props {
 }
 
 const LEAST_ROW_HEIGHT = 110;
-const LEAST_HEIGHT_ABOVE_ROWS = 320;
+/** The two bars, and the cards above the rows. */
+const OCCUPIED_HEIGHT = 405;
 
 export const AlarmRows = memo(function AlarmRows({
   selectedId,
@@ -49,7 +50,7 @@ export const AlarmRows = memo(function AlarmRows({
 
   // The first paint has only the rows that fit, so thirty alarms show as soon as one does.
   const { height } = useLayoutSize();
-  const fitting = Math.max(1, Math.ceil((height - LEAST_HEIGHT_ABOVE_ROWS) / LEAST_ROW_HEIGHT));
+  const fitting = Math.max(1, Math.ceil((height - OCCUPIED_HEIGHT) / LEAST_ROW_HEIGHT));
   const drawn = useDeferredValue(Infinity, fitting);
 
   return (

@@ -15,7 +15,9 @@ export function ClockFace({ time, resting = false }: Props): ReactElement {
   return (
     <Text variant="clock" {...look}>
       {digits}
-      {period && <Text variant="headline" {...look}>{` ${period}`}</Text>}
+      {period && (
+        <Text variant="headline" maxFontSizeMultiplier={1.3} {...look}>{` ${period}`}</Text>
+      )}
     </Text>
   );
 }

@@ -28,7 +28,7 @@ export function ExtraRingCard({ ring }: Props): ReactElement {
   );
   const isCheck = ring.kind === 'recheck';
   const at = isCheck ? promptTimeOf(ring) : ring.scheduledFor;
-  const span = useCountdown(at);
+  const span = format.span(useCountdown(at));
 
   return (
     <PromptRow

@@ -25,7 +25,7 @@ export function SnoozeCard({ session }: Props): ReactElement {
   const dispatch = useDispatch();
   const mayNotify = useSelector(selectMayNotify);
   const until = ringTimeOf(session);
-  const countdown = useCountdown(until);
+  const countdown = format.stopwatch(useCountdown(until));
 
   return (
     <Hero testID="snooze-card">

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../../../components/common/Icon';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { RowText } from '../../../components/common/RowText';
 import { Tappable } from '../../../components/common/Tappable';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 
 interface Props {
   /** What is being chosen, for a screen reader. */
@@ -20,6 +21,7 @@ interface Props {
 /** Shows a choice, and opens the place where it is made. */
 export function ChoiceField({ name, icon, value, detail, testID, onPress }: Props): ReactElement {
   const { t } = useTranslation();
+  const { largeText } = useLayoutSize();
   return (
     <Field
       testID={testID}
@@ -29,7 +31,7 @@ export function ChoiceField({ name, icon, value, detail, testID, onPress }: Prop
         onPress();
       }}
     >
-      <IconDisc icon={icon} tone="solid" />
+      {!largeText && <IconDisc icon={icon} tone="solid" />}
       <RowText label={value} detail={detail} />
       <Icon name="chevron-forward" size={18} tone="quiet" />
     </Field>
