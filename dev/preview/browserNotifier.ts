@@ -4,12 +4,16 @@ import type { Clock } from '../../src/services/types/Clock';
 import type { Unsubscribe } from '../../src/services/types/common';
 import { browserHandset } from './browserHandset';
 import { browserTray } from './browserTray';
+import { freshTask } from './freshTask';
 import { loadPendingAlerts, type PendingAlert } from './pendingAlerts';
 
 function subscribe<Listener>(listeners: Set<Listener>, listener: Listener): Unsubscribe {
   listeners.add(listener);
   return () => void listeners.delete(listener);
 }
+
+/** A phone answers from another thread, so a tap is painted without waiting for the scheduling. */
+const answer = <Value>(value: Value): Promise<Value> => freshTask().then(() => value);
 
 /** A browser cannot schedule a notification, so alerts come only while the page is open. */
 export function createBrowserNotifier(clock: Clock): AlarmNotifier {
@@ -53,7 +57,7 @@ export function createBrowserNotifier(clock: Clock): AlarmNotifier {
       if (browserTray.permission() !== 'granted') throw new Error('Notifications are not allowed');
       pending.put({ ...alarm, fireAt });
       waitForNext();
-      return alarm.id;
+      return answer(alarm.id);
     },
     async cancel(ids) {
       // The app's own timer can come first, and then drops an alert that a phone would have shown.
@@ -61,11 +65,11 @@ export function createBrowserNotifier(clock: Clock): AlarmNotifier {
       ids.forEach(pending.remove);
     },
     cancelAll: async () => pending.list().forEach(({ id }) => pending.remove(id)),
-    getPermission: async () => browserTray.permission(),
+    getPermission: () => freshTask().then(browserTray.permission),
     requestPermission: browserTray.requestPermission,
     onReceived: (listener) => subscribe(receivers, listener),
     onTapped: (listener) => subscribe(tapListeners, listener),
-    getScheduledIds: async () => pending.list().map(({ id }) => id),
+    getScheduledIds: () => answer(pending.list().map(({ id }) => id)),
     getDeliveredIds: async () => browserTray.shownIds(),
     clearDelivered: async () => browserTray.clear(),
     inspect: async () => ({}),
