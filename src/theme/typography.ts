@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { TextStyle } from 'react-native';
+import { styleOncePer } from './styleOncePer';
 import { dayTheme, type Theme } from './theme';
 
 export type FontWeight = keyof Theme['fonts'];
@@ -30,9 +31,15 @@ const SYSTEM_WEIGHTS = { regular: '400', medium: '500', semiBold: '600', bold: '
 /** False while Inter is loading or if it failed. Text is then set in the system's typeface. */
 export const InterLoadedContext = createContext(true);
 
-export function useTypeStyle(variant: TextVariant, weight?: FontWeight): TextStyle {
-  const { weight: usualWeight, ...metrics } = TYPE_SCALE[variant];
-  return use(InterLoadedContext)
-    ? { ...metrics, fontFamily: dayTheme.fonts[weight ?? usualWeight] }
-    : { ...metrics, fontWeight: SYSTEM_WEIGHTS[weight ?? usualWeight] };
-}
+const typeStyleOf = styleOncePer(
+  (variant: TextVariant, chosenWeight: FontWeight | undefined, hasInter: boolean) => {
+    const { weight: usualWeight, ...metrics } = TYPE_SCALE[variant];
+    const weight = chosenWeight ?? usualWeight;
+    return hasInter
+      ? { ...metrics, fontFamily: dayTheme.fonts[weight] }
+      : { ...metrics, fontWeight: SYSTEM_WEIGHTS[weight] };
+  },
+);
+
+export const useTypeStyle = (variant: TextVariant, weight?: FontWeight): TextStyle =>
+  typeStyleOf(variant, weight, use(InterLoadedContext));

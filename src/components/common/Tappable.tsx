@@ -1,15 +1,13 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, Platform, Pressable, type PressableProps, type ViewProps } from 'react-native';
+import { Animated, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { DURATION, glide } from '../../theme/motion';
+import { DISABLED_OPACITY, DURATION, glide, PRESSED } from '../../theme/motion';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: ViewProps['style'];
   children?: ReactNode;
 }
 
-const PRESSED_SCALE = 0.96;
-const DISABLED_OPACITY = 0.45;
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export function Tappable({
@@ -25,18 +23,17 @@ export function Tappable({
   const feedback = useMemo(() => {
     if (!reducedMotion) return { transform: [{ scale }], ...(opacity < 1 && { opacity }) };
     // Once an opacity has been animated, iOS ignores a plain one.
-    const outputRange = [0.6 * opacity, opacity];
-    return { opacity: scale.interpolate({ inputRange: [PRESSED_SCALE, 1], outputRange }) };
+    const outputRange = [PRESSED.opacity * opacity, opacity];
+    return { opacity: scale.interpolate({ inputRange: [PRESSED.scale, 1], outputRange }) };
   }, [reducedMotion, scale, opacity]);
 
   return (
     <AnimatedPressable
       role={role}
-      onKeyDown={Platform.OS === 'web' && role !== 'button' ? clickOnSpace : undefined}
       {...pressableProps}
       style={[style, feedback]}
       onPressIn={(event) => {
-        glide(scale, PRESSED_SCALE, DURATION.quick).start();
+        glide(scale, PRESSED.scale, DURATION.quick).start();
         onPressIn?.(event);
       }}
       onPressOut={(event) => {
@@ -46,10 +43,3 @@ export function Tappable({
     />
   );
 }
-
-/** In a browser the space bar presses only buttons, though switches and radios should take it too. */
-const clickOnSpace: ViewProps['onKeyDown'] = (event) => {
-  if (event.nativeEvent.key !== ' ' || !(event.target instanceof HTMLElement)) return;
-  event.preventDefault();
-  event.target.click();
-};

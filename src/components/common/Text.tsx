@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { styleOncePer } from '../../theme/styleOncePer';
 import type { ColorToken } from '../../theme/theme';
 import { useTypeStyle, type FontWeight, type TextVariant } from '../../theme/typography';
 
@@ -20,7 +21,11 @@ const GROWTH_LIMITS: Partial<Record<TextVariant, number>> = {
   title: 1.7,
 };
 
-const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+const inkOf = styleOncePer((color: string, textAlign: Props['align'], tabular: boolean) => ({
+  color,
+  ...(textAlign && { textAlign }),
+  ...(tabular && { fontVariant: ['tabular-nums'] }),
+}));
 
 /** A phone shrinks type but not its line, so a line that rounding has made too tall ends at 4 pt. */
 const SHRINKABLE: TextStyle | null = Platform.OS === 'web' ? null : { lineHeight: undefined };
@@ -42,8 +47,7 @@ export function Text({
       {...textProps}
       style={[
         typeStyle,
-        { color: colors[tone], textAlign: align },
-        tabular && TABULAR,
+        inkOf(colors[tone], align, tabular),
         textProps.adjustsFontSizeToFit && SHRINKABLE,
         style,
       ]}
