@@ -41,6 +41,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const FROM_THE_RIGHT: NativeStackNavigationOptions = {
   headerShown: false,
   animation: 'slide_from_right',
+  // As on a phone, the screen beneath keeps its layout. Under a card a browser would discard it.
+  presentation: Platform.OS === 'web' ? 'transparentModal' : 'card',
 };
 
 // It rises like a modal but stays a card of the stack: on iOS a native modal would cover a ring.
@@ -97,7 +99,7 @@ const STACK = (
 function StackScene({ children }: { children: ReactNode }): ReactElement {
   const navigation = useStackNavigation();
   return (
-    <Coverable covered={!useIsFocused()}>
+    <Coverable wholly covered={!useIsFocused()}>
       {Platform.OS === 'web' && (
         <BackListener onBack={() => navigation.canGoBack() && navigation.goBack()} />
       )}

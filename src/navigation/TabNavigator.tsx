@@ -1,11 +1,13 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { Coverable } from '../components/layout/Coverable';
 import { TabBarScope } from '../components/layout/TabBarFrost';
 import { TabActionsContext } from '../components/layout/TabPage';
 import { Trouble } from '../components/layout/Trouble';
+import { useIsCovered } from '../hooks/useIsCovered';
+import { useWarmUp } from '../hooks/useWarmUp';
 import { AlarmListScreen } from '../screens/alarms/AlarmListScreen';
 import { BedtimeActions } from './BedtimeActions';
 import { ProgressScreen, ReportsScreen, SettingsScreen } from './deferredScreens';
@@ -14,9 +16,16 @@ import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const LATER_TABS = { Reports: ReportsScreen, Progress: ProgressScreen, Settings: SettingsScreen };
+
 const HEADER_ACTIONS = <BedtimeActions />;
 
-const drawTabBar = (props: BottomTabBarProps): ReactElement => <FrostedTabBar {...props} />;
+const drawTabBar = (props: BottomTabBarProps): ReactElement => (
+  <>
+    <FrostedTabBar {...props} />
+    <TabsAhead navigation={props.navigation} />
+  </>
+);
 
 /** The alarm list is the first thing that the navigator shows, so the two load together. */
 export function TabNavigator(): ReactElement {
@@ -39,9 +48,26 @@ export function TabNavigator(): ReactElement {
 }
 
 function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  // A tab that is drawn ahead is drawn in slices, so that it never holds up a tap.
+  const isDrawn = useDeferredValue(true, focused) || focused;
   return (
-    <Coverable covered={!useIsFocused()}>
-      <ErrorBoundary FallbackComponent={Trouble}>{children}</ErrorBoundary>
+    <Coverable wholly covered={!focused}>
+      {isDrawn && <ErrorBoundary FallbackComponent={Trouble}>{children}</ErrorBoundary>}
     </Coverable>
   );
 }
+
+/** Once the first screen has settled, draws the other tabs behind it. */
+const TabsAhead = memo(function TabsAhead({ navigation }: Pick<BottomTabBarProps, 'navigation'>) {
+  const warmUps = useMemo(
+    () =>
+      Object.entries(LATER_TABS).map(([name, screen]) => async () => {
+        await screen.preload();
+        navigation.preload(name);
+      }),
+    [navigation],
+  );
+  useWarmUp(warmUps, !useIsCovered());
+  return null;
+});

@@ -32,9 +32,6 @@ export const NapSheet = deferred(
 /** In the order in which a sleeper is likely to need them. */
 export const SCREEN_WARM_UPS = [
   AlarmEditorScreen.preload,
-  ReportsScreen.preload,
-  ProgressScreen.preload,
-  SettingsScreen.preload,
   preloadSheets,
   NapSheet.preload,
   TonightScreen.preload,

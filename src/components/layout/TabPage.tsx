@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createContext, use, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import type { TabRoutes } from '../../navigation/routes';
 import { Icon } from '../common/Icon';
 import type { FrostTarget } from './Frost';
@@ -19,7 +20,11 @@ export function TabPage({ tab, ...content }: Props): ReactElement {
   const { t } = useTranslation();
   const contentRef: FrostTarget = useRef(null);
   const putUnderTabBar = use(UnderTabBarContext);
-  useFocusEffect(useCallback(() => putUnderTabBar?.(contentRef), [putUnderTabBar]));
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'android') putUnderTabBar?.(contentRef);
+    }, [putUnderTabBar]),
+  );
 
   return (
     <PageFrame

@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { selectReports, selectUnreadMonths } from '../../../application/selectors/reports';
 import { readReportsSince } from '../../../application/usecases/readReportsSince';
 import type { LocalMonth } from '../../../domain/time/types';
@@ -23,10 +24,13 @@ export function useReportsSince(since: LocalMonth): ReportReading {
   const [failedSince, setFailedSince] = useState<LocalMonth | null>(null);
   const status = isWhole ? 'whole' : failedSince === since ? 'failed' : 'reading';
 
-  useEffect(() => {
-    if (status !== 'reading') return;
-    void readReportsSince(runtime, since).then((whole) => whole || setFailedSince(since));
-  }, [runtime, since, status]);
+  // The Reports tab is drawn ahead, and the archive is read only once it is looked at.
+  useFocusEffect(
+    useCallback(() => {
+      if (status !== 'reading') return;
+      void readReportsSince(runtime, since).then((whole) => whole || setFailedSince(since));
+    }, [runtime, since, status]),
+  );
 
   return { reports, status, retry: useCallback(() => setFailedSince(null), []) };
 }
