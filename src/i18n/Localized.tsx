@@ -1,4 +1,3 @@
-import type { i18n } from 'i18next';
 import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { Platform } from 'react-native';
@@ -8,7 +7,7 @@ import { useSelector } from '../hooks/useSelector';
 import type { RegionalSettings } from '../services/types/Handset';
 import { createFormat } from './format';
 import { chooseLanguage } from './language';
-import { loadLanguage } from './translator';
+import { loadLanguage, readyLanguage } from './translator';
 
 interface Props {
   children: ReactNode;
@@ -20,7 +19,7 @@ export function Localized({ children }: Props): ReactElement | null {
   const zone = useSelector((state) => state.phone.zone);
   const choice = useSelector((state) => state.preferences.language);
   const language = chooseLanguage(choice, regional.languageTags);
-  const [instance, setInstance] = useState<i18n | null>(null);
+  const [instance, setInstance] = useState(() => readyLanguage(language));
 
   useEffect(() => {
     let wanted = true;

@@ -25,13 +25,19 @@ function speak(language: Language, copy: Copy): i18n {
   return instance;
 }
 
+const english = (): i18n => (instances.en ??= speak('en', en));
+
+/** The language, if it needs no loading. */
+export const readyLanguage = (language: Language): i18n | null =>
+  language === 'en' ? english() : (instances[language] ?? null);
+
 /** Never rejects: a ring in English is better than none. */
 export async function loadLanguage(language: Language): Promise<i18n> {
   try {
     const copy = await COPY_LOADERS[language]();
     return (instances[language] ??= speak(language, copy));
   } catch {
-    return (instances.en ??= speak('en', en));
+    return english();
   }
 }
 
