@@ -10,12 +10,14 @@ import { TabBarFrost } from '../components/layout/TabBarFrost';
 import { TAB_ICONS } from '../components/layout/tabIcons';
 import { NewAlarmButton, PLUS_SIZE } from './NewAlarmButton';
 import type { TabRoutes } from './routes';
+import { useSnoozeInView } from './useSnoozeInView';
 
 // VoiceOver knows a tab only as the child of a tab bar, which must be a view of its own.
 const AS_TAB_BAR: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar', collapsable: false } : { role: 'tablist' };
 
 export function FrostedTabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  useSnoozeInView();
   return (
     <Bar style={{ paddingBottom: insets.bottom }}>
       <Glass>

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { instant } from '../support/fakeClock';
 import { press, shownQuestion, solveQuestions } from '../support/playMissions';
 import { renderApp, type TestApp } from '../support/renderApp';
@@ -42,6 +42,29 @@ test('the last snooze hides the button, and the report counts it after a restart
   await app.relaunch();
   expect(app.stored('sessions')).toMatchObject([{ state: 'completed', snoozeCount: 1 }]);
   expect(app.scheduled()[0].fireAt).toBe(instant('2026-06-02T07:00'));
+});
+
+test("a snooze shows its countdown, though the app was left on yesterday's report", async () => {
+  const app = await renderApp({ alarms: [DAILY], openAt: RINGING });
+  await getUp(app);
+  await app.background();
+  await app.advanceTo('2026-06-02T07:00:10');
+  await app.tapNotification();
+  await tap(app, 'Snooze');
+  expect(screen.getByTestId('snooze-card')).toHaveTextContent(/5:00 left/);
+  await getUp(app);
+  await tap(app, 'Back');
+  expect(screen.getAllByTestId('report-row')).toHaveLength(2);
+});
+
+test('a double tap on Snooze reaches no switch in the list beneath', async () => {
+  const app = await renderApp({ alarms: [DAILY], openAt: '2026-06-01T06:59:59' });
+  await app.advance(1000);
+  await press('Snooze');
+  await act(() => app.phone.clock.advance(0));
+  expect([button('Snooze'), screen.queryByRole('switch')]).toEqual([null, null]);
+  await app.settle();
+  expect(screen.getByRole('switch')).toBeChecked();
 });
 
 test('the sound returns after 30 idle seconds, and the mission keeps its progress', async () => {
