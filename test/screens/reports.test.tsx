@@ -30,6 +30,18 @@ test('an alarm that was not opened for 61 minutes is missed, at the time its clo
   expect(app.scheduled()).toEqual([]);
 });
 
+test('the alarm list tells of a missed alarm for the rest of that day', async () => {
+  const app = await renderApp({ alarms: [{ label: 'Dentist' }], openAt: '2026-06-01T08:01' });
+  await choose(app, 'button', /You missed an alarm today/);
+  expect(screen.getByRole('heading', { name: 'Missed' })).toBeOnTheScreen();
+
+  await app.kill();
+  await app.advanceTo('2026-06-02T00:01');
+  await app.relaunch();
+  expect(screen.getByTestId('alarm-row')).toBeOnTheScreen();
+  expect(screen.queryByText('You missed an alarm today')).toBeNull();
+});
+
 test('a report gives its times, phases and comparison, and is deleted with undo', async () => {
   const app = await reportsOf({ days: 5 });
   await choose(app, 'button', /May 31/);

@@ -30,6 +30,15 @@ export const selectSnoozedSessions = memoized(
     open.filter(({ state }) => state === 'snoozed').sort((a, b) => ringTimeOf(a) - ringTimeOf(b)),
 );
 
+export const selectLatestAlarmSession = memoized(
+  (state) => [state.sessions],
+  (sessions): WakeSession | undefined =>
+    Object.values(sessions)
+      .filter(({ kind }) => kind === 'alarm')
+      .sort(soonestFirst)
+      .at(-1),
+);
+
 export const selectGreetedSession = ({ wake, sessions }: State): WakeSession | null =>
   sessions[wake.greeting?.sessionId ?? ''] ?? null;
 

@@ -6,6 +6,7 @@ export const reports: Copy['reports'] = {
     title: 'Noch keine Berichte',
     message: 'Dein erster Morgenbericht erscheint nach dem Wecken.',
   },
+  missedToday: { title: 'Heute einen Wecker verpasst', detail: 'Er hat um {{time}} geklingelt' },
   readFailed: 'Einige ältere Berichte ließen sich nicht lesen. Sie sind weiterhin gespeichert.',
   delete: 'Bericht löschen',
   deleted: 'Bericht gelöscht',

@@ -6,6 +6,7 @@ export const reports: Copy['reports'] = {
     title: 'Aún no hay mañanas',
     message: 'Tu primer informe aparecerá cuando te despiertes con una alarma.',
   },
+  missedToday: { title: 'Hoy se te pasó una alarma', detail: 'Sonó: {{time}}' },
   readFailed: 'No se pudieron leer algunos informes antiguos. Siguen guardados.',
   delete: 'Eliminar informe',
   deleted: 'Informe eliminado',
@@ -17,8 +18,8 @@ export const reports: Copy['reports'] = {
     recheck: 'Segundo aviso',
     early: 'Ya en pie',
   },
-  snoozes_one: 'Pospuesta {{count}} vez',
-  snoozes_other: 'Pospuesta {{count}} veces',
+  snoozes_one: '{{count}} vez pospuesta',
+  snoozes_other: '{{count}} veces pospuesta',
   detail: {
     title: 'Informe matinal',
     gone: {

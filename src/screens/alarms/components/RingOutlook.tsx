@@ -6,6 +6,7 @@ import { Banner } from '../../../components/common/Banner';
 import { useSelector } from '../../../hooks/useSelector';
 import { useStackNavigation } from '../../../navigation/useStackNavigation';
 import { StorageNotices } from '../../backup/StorageNotices';
+import { MissedPrompt } from '../../reports/MissedPrompt';
 import { TonightPrompt } from '../../tonight/TonightPrompt';
 import { ExtraRingCard } from './ExtraRingCard';
 import { NextRingCard } from './NextRingCard';
@@ -35,6 +36,7 @@ export const RingOutlook = memo(function RingOutlook({ hasAlarms }: Props): Reac
       ))}
       {hasAlarms && snoozed.length === 0 && <NextRingCard />}
       <TonightPrompt />
+      <MissedPrompt />
       <Banner
         icon="shield-checkmark-outline"
         message={t('alarms.backupAdvice')}
