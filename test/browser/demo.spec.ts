@@ -47,5 +47,5 @@ test('the panel denies notifications and jumps to the next ring', async ({ page 
   await press(app, 'Snooze');
   await expect(app.getByTestId('snooze-card')).toBeVisible();
   await press(page, 'Next ring');
-  await expect(app.getByRole('button', { name: 'Snooze' })).toContainText('2 left');
+  await expect(app.getByText('5 min · 2 left')).toBeVisible();
 });

@@ -84,6 +84,6 @@ export function RingingScreen({ session, others }: Props): ReactElement {
 }
 
 const Title = styled(Text)`
-  align-self: stretch;
+  max-width: 340px;
   padding: 0 ${({ theme }) => theme.space.sm}px;
 `;

@@ -31,14 +31,19 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
   const mission = t(`missions.names.${missionTypeOf(report)}`);
   const durationMs = missionDurationMs(report);
   const marks = marksOf(report);
+  const weekday = format.weekday(weekdayOf(date), 'short');
+  const day = Number(date.slice(-2));
+  const took = durationMs !== null && format.stopwatch(durationMs);
+  // It begins with the words on the row, which is how voice control finds it.
   const spoken = [
-    format.date(date, 'long'),
-    time,
+    `${weekday} ${day}`,
     title,
-    ...marks.map((mark) => t(`reports.marks.${mark}`)),
+    time,
     mission,
-    durationMs !== null && format.span(durationMs),
+    took,
+    ...marks.map((mark) => t(`reports.marks.${mark}`)),
     snoozeCount > 0 && t('reports.snoozes', { count: snoozeCount }),
+    format.date(date, 'dayMonthYear'),
   ];
 
   return (
@@ -53,10 +58,10 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
     >
       <Day $stacked={largeText}>
         <Text variant="tiny" tone="accent">
-          {format.weekday(weekdayOf(date), 'short')}
+          {weekday}
         </Text>
         <Text variant="headline" weight="bold" tabular>
-          {Number(date.slice(-2))}
+          {day}
         </Text>
       </Day>
       <Words $stacked={largeText}>
@@ -66,18 +71,18 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
         </Text>
       </Words>
       <Result $stacked={largeText}>
-        {durationMs !== null && (
+        {took && (
           <Text variant="headline" tabular>
-            {format.stopwatch(durationMs)}
+            {took}
           </Text>
         )}
+        {marks.length > 0 && <ReportMarks report={report} />}
         {snoozeCount > 0 && (
           <Text variant="caption" tone="quiet">
             <Icon name="moon" size={11} tone="quiet" />
             {` ${snoozeCount}`}
           </Text>
         )}
-        {marks.length > 0 && <ReportMarks report={report} />}
       </Result>
     </Row>
   );

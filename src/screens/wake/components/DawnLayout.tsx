@@ -72,6 +72,6 @@ const Column = styled.View`
 `;
 
 const Actions = styled(Column)`
-  gap: 12px;
+  gap: ${({ theme }) => theme.space.sm}px;
   padding-top: ${({ theme }) => theme.space.sm}px;
 `;
