@@ -35,10 +35,13 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
   const takesTouches = useTakesTouches({ covered: stage === 'ringing', atFirst: true });
 
   useEffect(() => {
-    if (!waking) return;
-    Keyboard.dismiss();
-    onDrawn();
+    if (waking) onDrawn();
   }, [waking, onDrawn]);
+
+  // A mission started from the alarm list has just focused its own field.
+  useEffect(() => {
+    if (stage === 'ringing' || stage === 'asking') Keyboard.dismiss();
+  }, [stage]);
 
   return (
     <>

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../../hooks/useRuntime';
+import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { CountdownRing } from '../components/CountdownRing';
 import { Instruction } from '../components/Instruction';
 import { MissionFrame } from '../components/MissionFrame';
@@ -13,6 +14,7 @@ export function WalkingMission({
   onComplete,
 }: MissionViewProps<'walking'>): ReactElement {
   const { t } = useTranslation();
+  const { isTablet } = useLayoutSize();
   const { motion } = useServices();
   const [done, setDone] = useState(0);
 
@@ -31,7 +33,7 @@ export function WalkingMission({
     <MissionFrame
       anchor="middle"
       progress={{ done, total, segments: 0 }}
-      controlsHeight={{ min: 180, max: 300 }}
+      controlsHeight={{ min: 180, max: isTablet ? 440 : 300 }}
       prompt={
         <Instruction
           title={t('missions.walking.instruction')}
