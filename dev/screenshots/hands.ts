@@ -10,6 +10,7 @@ export interface Hands {
   phone: JSHandle<TestPhone>;
   t: TFunction;
   raiseKeyboard(): Promise<void>;
+  untilStill(): Promise<void>;
   /** Scrolls the topmost page or sheet by a screenful. False at its end. */
   scrollOn(): Promise<boolean>;
 }

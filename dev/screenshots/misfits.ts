@@ -19,7 +19,7 @@ export const smallTargets = (page: Page) =>
     [CONTROLS + UNCOVERED, TARGET_POINTS] as const,
   );
 
-/** Text that is cut short, and words that are broken for want of room. */
+/** Text that is cut short or off the screen, and words that are broken for want of room. */
 export const crampedText = (page: Page) =>
   page.evaluate((uncovered) => {
     const found = new Set<string>();
@@ -27,6 +27,14 @@ export const crampedText = (page: Page) =>
       `#root [dir]:not(input)${uncovered}`,
     )) {
       if (element.scrollWidth > element.clientWidth + 1) found.add(`“${element.innerText}” is cut`);
+      const { left, right } = element.getBoundingClientRect();
+      let inSidewaysList = false;
+      for (let outer = element.parentElement; outer; outer = outer.parentElement) {
+        inSidewaysList ||= right > innerWidth && getComputedStyle(outer).overflowX === 'auto';
+      }
+      if ((left < -1 || right > innerWidth + 1) && !inSidewaysList) {
+        found.add(`“${element.innerText}” leaves the screen`);
+      }
       for (const node of element.childNodes) {
         for (const { 0: word, index } of node.nodeValue?.matchAll(/[\p{L}\d:]+/gu) ?? []) {
           const range = new Range();

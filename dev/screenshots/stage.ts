@@ -87,7 +87,7 @@ export async function openStage(browser: Browser, options: StageOptions) {
       await page.getByRole('heading').first().waitFor();
       await untilStill();
       for (const step of steps) {
-        await step({ page, phone, t, raiseKeyboard, scrollOn });
+        await step({ page, phone, t, raiseKeyboard, untilStill, scrollOn });
         await untilStill();
       }
       await phone.dispose();

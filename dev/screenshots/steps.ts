@@ -30,6 +30,11 @@ export const seekAndPress =
     await button.click();
   };
 
+export const pressEnding =
+  (key: ParseKeys): Step =>
+  ({ page, t }) =>
+    page.getByRole('button', { name: new RegExp(`${t(key)}$`) }).click();
+
 export const pressNamed =
   (name: string): Step =>
   ({ page }) =>
@@ -80,20 +85,27 @@ export const answer =
 
 const BEATEN_BY = { fire: 'water', water: 'leaf', leaf: 'fire' } as const;
 
-export const strike: Step = async ({ page, t }) => {
-  const plate = await byTestId(page, 'wild-plate').getAttribute('aria-label');
-  const wild = Object.values(BEATEN_BY).find((element) =>
-    plate?.endsWith(t(`creatures.elements.${element}`)),
-  );
-  if (!wild) throw new Error(`“${plate}” names no element`);
-  await byName(page, 'button', t(`creatures.elements.${BEATEN_BY[wild]}`)).click();
-};
+export const strike =
+  (choice: 'best' | 'worst'): Step =>
+  async ({ page, t }) => {
+    const plate = await byTestId(page, 'wild-plate').getAttribute('aria-label');
+    const wild = Object.values(BEATEN_BY).find((element) =>
+      plate?.endsWith(t(`creatures.elements.${element}`)),
+    );
+    if (!wild) throw new Error(`“${plate}” names no element`);
+    const best = BEATEN_BY[wild];
+    const element = choice === 'best' ? best : BEATEN_BY[best];
+    await byName(page, 'button', t(`creatures.elements.${element}`)).click();
+  };
 
-export const winBattle: Step = async (hands) => {
-  const plate = byTestId(hands.page, 'wild-plate');
-  do {
-    await wait(400)(hands);
-    await strike(hands);
-    await wait(500)(hands);
-  } while ((await plate.getAttribute('aria-valuenow')) !== '0');
-};
+/** Strikes until one of the two is down. */
+export const fight =
+  (choice: 'best' | 'worst'): Step =>
+  async (hands) => {
+    const beaten = hands.page.locator('[data-testid$="-plate"][aria-valuenow="0"]');
+    do {
+      await strike(choice)(hands);
+      await wait(900)(hands);
+      await hands.untilStill();
+    } while ((await beaten.count()) === 0);
+  };

@@ -34,6 +34,8 @@ export function watchStillness(page: Page) {
       for (; quiet.frames < frames || performance.now() - quiet.since < ms; quiet.frames += 1) {
         if (performance.now() - start > giveUpMs) break;
         await new Promise(requestAnimationFrame);
+        // React changes nothing while it renders in slices, but it leaves no idle time either.
+        await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 250 }));
       }
       observer.disconnect();
     }, QUIET);

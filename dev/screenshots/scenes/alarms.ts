@@ -42,6 +42,7 @@ export const alarms: Scenes = {
     tamper: (phone) => phone.keyValues.writes.failAlways(),
     steps: [flip('alarms.row.toggle', { name: '' })],
   },
+  'alarms-missed': { setup: { ...ONE_ALARM, openAt: '2026-06-01T09:30' } },
   'alarms-snoozed': { setup: ringing(), steps: [press('wake.snooze')] },
   'alarms-napping': {
     setup: { ...ONE_ALARM, actions: [{ type: 'rings/nap', id: 'nap', minutes: 20 }] },

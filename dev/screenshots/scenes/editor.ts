@@ -29,6 +29,10 @@ export const editor: Scenes = {
   'editor-extras': { steps: [...unfold, flip('wake.untitled.recheck')], scrolls: true },
   'editor-date': { steps: [...unfold, press('editor.extras.date')] },
   'editor-discard': { steps: [create, fill('editor.label.heading', 'Gym'), press('common.close')] },
+  'editor-no-room': {
+    setup: { sample: { alarms: 30, mornings: 0 } },
+    steps: [create, press('common.save')],
+  },
   'editor-saved': { steps: [create, press('common.save')] },
 
   picker: { steps: openMissions, scrolls: true },

@@ -2,7 +2,7 @@ import { defaultMission } from '../../../src/domain/missions/catalog';
 import type { Mission } from '../../../src/domain/missions/types';
 import { SECOND } from '../../../src/domain/time/units';
 import { atNight, type Scene, type Step } from '../scene';
-import { answer, onPhone, press, pressNamed, pressTestId, strike, wait, winBattle } from '../steps';
+import { answer, fight, onPhone, press, pressNamed, pressTestId, strike, wait } from '../steps';
 import { ringing, WORK } from './setups';
 
 const start = press('wake.startMission');
@@ -55,9 +55,10 @@ export const missions = atNight({
       ...ringing({ mission: defaultMission('battle') }),
       sample: { alarms: 0, mornings: 70 },
     },
-    steps: [start, strike, wait(SECOND), strike, wait(SECOND)],
+    steps: [start, strike('best'), wait(SECOND), strike('best'), wait(SECOND)],
   },
-  'battle-won': playing({ type: 'battle', config: { difficulty: 'easy' } }, winBattle),
+  'battle-won': playing({ type: 'battle', config: { difficulty: 'easy' } }, fight('best')),
+  'battle-lost': playing({ type: 'battle', config: { difficulty: 'hard' } }, fight('worst')),
   'already-up': { setup: { alarms: [WORK] }, steps: [press('alarms.alreadyUp')] },
   preview: { steps: previewShake },
   'preview-done': {

@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '../../../src/domain/time/units';
 import type { Scenes } from '../scene';
-import { answer, choose, openTab, press, pressTestId, wait } from '../steps';
+import { answer, choose, openTab, press, pressEnding, pressTestId, wait } from '../steps';
 import { LIVED_IN, ONE_QUESTION, ringing, WORK } from './setups';
 
 const openReports = openTab('Reports');
@@ -31,6 +31,16 @@ export const reports: Scenes = {
     scrolls: true,
   },
   'report-missed': { setup: OVERSLEPT, steps: [openReports, pressTestId('report-row')] },
+  'report-already-up': {
+    setup: { alarms: [{ ...WORK, ...ONE_QUESTION }] },
+    steps: [
+      press('alarms.alreadyUp'),
+      wait(8 * SECOND),
+      answer('right'),
+      wait(SECOND),
+      press('greeting.seeReport'),
+    ],
+  },
   'report-deleted': {
     setup: LIVED_IN,
     steps: [openReports, pressTestId('report-row'), press('reports.delete')],
@@ -45,5 +55,9 @@ export const reports: Scenes = {
     scrolls: true,
   },
   'trends-year': { setup: LIVED_IN, steps: [...openTrends, choose('reports.trends.lengths.year')] },
+  'trends-day-sheet': {
+    setup: { ...OVERSLEPT, alarms: [WORK, { hour: 8, minute: 15 }] },
+    steps: [...openTrends, pressEnding('reports.marks.missed')],
+  },
   'trends-all-missed': { setup: OVERSLEPT, steps: openTrends },
 };

@@ -1,6 +1,6 @@
 import { SECOND } from '../../../src/domain/time/units';
 import { atNight } from '../scene';
-import { answer, press, wait, waitUntil, winBattle } from '../steps';
+import { answer, fight, press, wait, waitUntil } from '../steps';
 import { LONGEST_LABEL, ONE_QUESTION, ringing, WORK } from './setups';
 
 const start = press('wake.startMission');
@@ -32,7 +32,7 @@ export const wake = atNight({
       }),
       sample: { alarms: 0, mornings: 6 },
     },
-    steps: [start, wait(24 * SECOND), winBattle, wait(3 * SECOND)],
+    steps: [start, wait(24 * SECOND), fight('best'), wait(3 * SECOND)],
     scrolls: true,
   },
   'greeting-more-to-come': {
