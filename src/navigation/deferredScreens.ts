@@ -29,13 +29,13 @@ export const NapSheet = deferred(
   async () => (await import('../screens/alarms/components/NapSheet')).NapSheet,
 );
 
-/** In the order in which a sleeper is likely to need them. */
+/** The likeliest first. The sheets come last, since their libraries outweigh all the rest. */
 export const SCREEN_WARM_UPS = [
   AlarmEditorScreen.preload,
-  preloadSheets,
   NapSheet.preload,
   TonightScreen.preload,
   ReportScreen.preload,
   CreatureScreen.preload,
   SilencersScreen.preload,
+  preloadSheets,
 ];

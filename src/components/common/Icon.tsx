@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { ColorToken } from '../../theme/theme';
 
@@ -15,9 +15,15 @@ interface Props {
 }
 
 /** Decorative: the control or text beside it carries the name. */
-export function Icon({ name, size = 20, tone = 'accent', color, style }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'accent',
+  color,
+  style,
+}: Props): ReactElement {
   const { colors } = useTheme();
   return (
     <Ionicons aria-hidden name={name} size={size} color={color ?? colors[tone]} style={style} />
   );
-}
+});

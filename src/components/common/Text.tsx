@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Platform, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { styleOncePer } from '../../theme/styleOncePer';
@@ -30,7 +30,7 @@ const inkOf = styleOncePer((color: string, textAlign: Props['align'], tabular: b
 /** A phone shrinks type but not its line, so a line that rounding has made too tall ends at 4 pt. */
 const SHRINKABLE: TextStyle | null = Platform.OS === 'web' ? null : { lineHeight: undefined };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   weight,
@@ -53,4 +53,4 @@ export function Text({
       ]}
     />
   );
-}
+});

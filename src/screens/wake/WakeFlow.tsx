@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import {
   selectAskingRing,
   selectGreetedSession,
@@ -21,7 +21,7 @@ const GoodMorningScreen = deferred(() =>
 );
 
 /** What is ringing follows from the state, so none of these screens can be navigated away from. */
-export function WakeFlow(): ReactElement {
+export const WakeFlow = memo(function WakeFlow(): ReactElement {
   const dispatch = useDispatch();
 
   // Both are refused while an alarm rings, so that Back does nothing then.
@@ -39,7 +39,7 @@ export function WakeFlow(): ReactElement {
       <CurrentStage />
     </NightOnly>
   );
-}
+});
 
 function CurrentStage(): ReactElement | null {
   const playing = useSelector(selectPlayingSession);

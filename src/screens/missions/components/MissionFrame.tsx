@@ -54,7 +54,7 @@ export function MissionFrame({
       }}
     >
       <View style={[sideways ? { flex: 1 } : { flexGrow: 1 }, { gap }]}>
-        <MissionHeader mission={mission} progress={progress} />
+        <MissionHeader mission={mission} {...progress} />
         {reason && <FallbackNote reason={reason} />}
         <Prompt style={{ gap, justifyContent: centered ? 'flex-end' : 'center' }}>{prompt}</Prompt>
         {sideways && exit}

@@ -18,19 +18,19 @@ export interface MissionProgress {
   segments: number;
 }
 
-interface Props {
+/** Without a total, the mission's settings are shown. */
+interface Props extends Partial<MissionProgress> {
   mission: Mission;
-  /** Without it, the mission's settings are shown. */
-  progress?: MissionProgress;
 }
 
 export const MissionHeader = memo(function MissionHeader({
   mission,
-  progress,
+  done = 0,
+  total = 0,
+  segments = 0,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { textGrowth } = useMissionLayout();
-  const { done = 0, total = 0, segments = 0 } = progress ?? {};
   const count = t('missions.progress', { done, total });
   return (
     <View>
@@ -45,7 +45,7 @@ export const MissionHeader = memo(function MissionHeader({
         >
           {t(`missions.names.${mission.type}`)}
         </Name>
-        {progress ? (
+        {total > 0 ? (
           <View
             accessible
             role="progressbar"

@@ -84,7 +84,7 @@ export function ReportList({ header, instead, selectedId, onOpen }: Props): Reac
       ListFooterComponent={instead ? undefined : <ReadFailure reading={reading} />}
       scrollEnabled={!swiping}
       initialNumToRender={9}
-      maxToRenderPerBatch={3}
+      maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
       windowSize={5}
       onEndReachedThreshold={1}
