@@ -77,7 +77,7 @@ const TabButton = memo(function TabButton({ routeKey, tab, active, navigation }:
         tone={active ? 'accent' : 'quiet'}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.2}
       >
         {label}
       </Text>
