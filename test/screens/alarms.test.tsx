@@ -298,7 +298,10 @@ describe('the editor', () => {
     expect(armed()).toEqual([instant('2026-06-02T00:59')]);
   });
 
-  test('a wheel follows a thumb, and no scrolling that layout causes', async () => {
+  test.each([
+    ['a thumb', 'scrollBeginDrag'],
+    ['a mouse wheel', 'momentumScrollBegin'],
+  ])('a wheel follows %s, and no scrolling that layout causes', async (_, beginning) => {
     await launch();
     await press('New alarm');
     const hours = () => screen.getAllByTestId('wheel-strip', { includeHiddenElements: true })[0];
@@ -306,7 +309,7 @@ describe('the editor', () => {
     const { contentOffset, snapToOffsets } = hours().props;
     await scrollTo(0);
     expectText('Today · in 1 h');
-    await send(hours(), 'scrollBeginDrag');
+    await send(hours(), beginning);
     await scrollTo(contentOffset.y + snapToOffsets[2]);
     await press('Save');
     expect(armed()).toEqual([instant('2026-06-01T09:00')]);

@@ -7,8 +7,10 @@ import {
   type ComponentRef,
   type ReactElement,
 } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Animated, Platform, type ScrollView } from 'react-native';
 import styled from 'styled-components/native';
+import { adjustActions } from '../../../components/common/adjustActions';
 import { useWheel } from '../hooks/useWheel';
 import { createWheelTrack } from '../logic/wheelTrack';
 import { ROW_HEIGHT, WHEEL_HEIGHT, WHEEL_MARGIN, WheelRow } from './WheelRow';
@@ -48,6 +50,7 @@ export function Wheel({
   kind,
   onType,
 }: Props): ReactElement {
+  const { t } = useTranslation();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const track = useMemo(() => createWheelTrack(valueCount, kind === 'digits'), [valueCount, kind]);
   const { row, offset, scrollProps, turnTo } = useWheel({
@@ -85,7 +88,7 @@ export function Wheel({
         'aria-valuemax': valueCount - 1,
         'aria-valuenow': value,
       })}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+      accessibilityActions={adjustActions(label, t)}
       onAccessibilityAction={({ nativeEvent }) =>
         turnTo(row + (STEPS[nativeEvent.actionName] ?? 0))
       }
@@ -103,6 +106,8 @@ export function Wheel({
         {...scrollProps}
         testID="wheel-strip"
         aria-hidden
+        // A phone's scroll view ignores aria-hidden, and TalkBack would scroll it off its value.
+        importantForAccessibility="no-hide-descendants"
         tabIndex={-1}
         nestedScrollEnabled
         scrollsToTop={false}

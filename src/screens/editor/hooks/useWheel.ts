@@ -84,6 +84,8 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
       snapToOffsets,
       onScroll,
       onScrollBeginDrag: grab,
+      // A mouse wheel on Android begins no drag.
+      onMomentumScrollBegin: grab,
       // A view cannot scroll until its content has a size.
       onContentSizeChange: () => setAt(({ row }) => ({ row, leader: 'value' })),
     },
