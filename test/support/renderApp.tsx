@@ -3,6 +3,7 @@ import { App } from '../../App';
 import type { Action } from '../../src/application/actions';
 import type * as RuntimeModule from '../../src/application/runtime';
 import { instant, type Time } from './fakeClock';
+import { phoneMismatches } from './phoneMismatches';
 import { dispatchOrThrow, seedPhone, type Seed } from './seedPhone';
 import { createTestPhone, type PhoneOptions, type TestPhone } from './testPhone';
 
@@ -44,6 +45,7 @@ export async function renderApp(options: AppOptions = {}) {
 
   async function settle() {
     for (let count = 0; count < TRANSITIONS_IN_A_ROW; count += 1) await step(0, TRANSITION_MS);
+    if (running) expect(phoneMismatches()).toEqual([]);
   }
 
   async function advance(ms: number) {
