@@ -407,6 +407,14 @@ describe("a row's actions", () => {
     expect(app.scheduled()[0].fireAt).toBe(TUESDAY);
   });
 
+  test('skipping all spares an alarm that was set for a date', async () => {
+    await launch({ alarms: [DAILY, { hour: 4, chosenDate: '2026-06-22' }] });
+    await press('Skip or pause all');
+    await press(/Skip next/);
+    expect(armed('alarm-1')[0]).toBe(TUESDAY);
+    expect(armed('alarm-2')).toEqual([instant('2026-06-22T04:00')]);
+  });
+
   test('pausing all arms the first rings after the pause, and one alarm can resume', async () => {
     await launch({ alarms: [DAILY, { ...DAILY, hour: 8 }] });
     await press('Skip or pause all');

@@ -43,7 +43,7 @@ export const alarms: Copy['alarms'] = {
     openAll: 'Alle auslassen oder pausieren',
     alreadyUpDetail: 'Mach die Mission jetzt, dann klingelt es diesmal nicht',
     skip: 'Einmal auslassen',
-    skipAllDetail: 'Das nächste Klingeln jedes aktiven Weckers',
+    skipAllDetail: 'Das nächste Klingeln jedes Weckers ohne festes Datum',
     pause: 'Bis zu einem Datum pausieren',
     pauseDetail: 'Für den Urlaub oder ein paar freie Tage',
     pausePrompt: 'Wähle den ersten Tag, an dem es wieder klingeln soll.',
@@ -54,7 +54,7 @@ export const alarms: Copy['alarms'] = {
   done: {
     deleted: 'Wecker gelöscht',
     skipped: 'Einmal ausgelassen',
-    skippedAll: 'Jeder Wecker setzt einmal aus',
+    skippedAll: 'Die Wecker setzen einmal aus',
     paused: 'Pausiert',
     resumed: 'Fortgesetzt',
     next: 'Nächstes Mal: {{when}}',

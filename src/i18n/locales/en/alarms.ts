@@ -41,7 +41,7 @@ export const alarms = {
     openAll: 'Skip or pause all',
     alreadyUpDetail: 'Do the mission now and clear this ring',
     skip: 'Skip next',
-    skipAllDetail: 'The next ring of every alarm that is on',
+    skipAllDetail: 'The next ring of every alarm without a fixed date',
     pause: 'Pause until a date',
     pauseDetail: 'For a vacation or a few days off',
     pausePrompt: 'Pick the first day to ring again.',
@@ -52,7 +52,7 @@ export const alarms = {
   done: {
     deleted: 'Alarm deleted',
     skipped: 'Ring skipped',
-    skippedAll: 'Every alarm skips one ring',
+    skippedAll: 'Next rings skipped',
     paused: 'Paused',
     resumed: 'Resumed',
     next: 'Next: {{when}}',

@@ -43,7 +43,7 @@ export const alarms: Copy['alarms'] = {
     openAll: 'Saltar o pausar todas',
     alreadyUpDetail: 'Haz la misión ahora y esta vez no sonará',
     skip: 'Saltar la próxima',
-    skipAllDetail: 'La próxima vez de cada alarma activada',
+    skipAllDetail: 'La próxima vez de cada alarma sin fecha fija',
     pause: 'Pausar hasta una fecha',
     pauseDetail: 'Para vacaciones o unos días libres',
     pausePrompt: 'Elige el primer día en que debe volver a sonar.',
@@ -54,7 +54,7 @@ export const alarms: Copy['alarms'] = {
   done: {
     deleted: 'Alarma eliminada',
     skipped: 'La próxima vez no sonará',
-    skippedAll: 'Todas se saltan la próxima vez',
+    skippedAll: 'Las alarmas se saltan la próxima vez',
     paused: 'En pausa',
     resumed: 'Vuelve a sonar como siempre',
     next: 'Próxima: {{when}}',

@@ -34,6 +34,8 @@ export function AlarmActions({ alarms, only, onPause, onChosen }: Props): ReactE
 
   const switchedOn = alarms.filter(({ enabled }) => enabled);
   const ids = switchedOn.map(({ id }) => id);
+  // Skipping them all for a day off must not cost the flight in three weeks.
+  const skippable = switchedOn.filter(({ chosenDate }) => only || !chosenDate).map(({ id }) => id);
   const isInterrupted = switchedOn.some(
     (alarm) => isPaused(alarm, moment) || skipsAhead(alarm, moment).length > 0,
   );
@@ -61,7 +63,7 @@ export function AlarmActions({ alarms, only, onPause, onChosen }: Props): ReactE
           onPress={choose(() => commands.resume(ids))}
         />
       )}
-      {ring && (
+      {ring && skippable.length > 0 && (
         <GroupRow
           icon="play-skip-forward-outline"
           label={t('alarms.actions.skip')}
@@ -71,7 +73,7 @@ export function AlarmActions({ alarms, only, onPause, onChosen }: Props): ReactE
               : t('alarms.actions.skipAllDetail')
           }
           trailing={null}
-          onPress={choose(() => commands.skipNext(ids))}
+          onPress={choose(() => commands.skipNext(skippable))}
         />
       )}
       {ids.length > 0 && (
