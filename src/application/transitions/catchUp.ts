@@ -11,6 +11,7 @@ import {
   MUTE_MS,
   promptTimeOf,
   ringTimeOf,
+  snoozeEnd,
 } from '../../domain/wake/rules';
 import { opened, sessionOf, withEvent, withMissionStarted } from '../../domain/wake/session';
 import type { PlannedRing } from '../../domain/wake/types';
@@ -55,6 +56,15 @@ const followZone: Step = (state, moment) => {
   const rings = withEntities(state.rings, moved);
   return startPassedRings({ ...state, rings, phone: { ...state.phone, zone } }, moment);
 };
+
+/** A snooze never has longer to run than its length, however far the clock is put back. */
+const capSnoozes: Step = (state, { now }) =>
+  withSessions(
+    state,
+    selectSnoozedSessions(state)
+      .filter((session) => ringTimeOf(session) > snoozeEnd(session, now))
+      .map((session) => ({ ...session, snoozedUntil: snoozeEnd(session, now) })),
+  );
 
 const endSnoozes: Step = (state, { now }) =>
   withSessions(
@@ -117,6 +127,7 @@ const updateScreen: Step = (state, { now }) => {
 const STEPS: readonly Step[] = [
   startPassedRings,
   followZone,
+  capSnoozes,
   endSnoozes,
   overtakeEarlyMission,
   dropIdleEarlyMission,

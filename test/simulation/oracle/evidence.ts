@@ -14,7 +14,8 @@ export interface Evidence {
   seen: Map<string, ShownSession['state']>;
   /** Rings that have sounded since the app last acknowledged everything, and when. */
   heard: Map<string, number>;
-  /** The furthest that the clock has been with the app running, since then. */
+  /** With the next, the range of the clock's readings while the app ran, since then. */
+  earliestClock: number;
   latestClock: number;
   /** Whether a read has failed since then. */
   readFailed: boolean;
@@ -26,6 +27,8 @@ export interface Evidence {
   alertsBefore: readonly Alert[];
   /** Why the phone holds alerts that it should not, if it does. */
   strayExcuse?: string;
+  /** Whether the app died before it had cleared the tray. */
+  trayLeft?: boolean;
 }
 
 export const blankEvidence = (phone: Phone): Evidence => ({
@@ -33,6 +36,7 @@ export const blankEvidence = (phone: Phone): Evidence => ({
   unfinished: [],
   seen: new Map(),
   heard: new Map(),
+  earliestClock: phone.time.now,
   latestClock: phone.time.now,
   readFailed: false,
   failures: new Set(),

@@ -31,6 +31,9 @@ export function forAbandonedSession(evidence: Evidence) {
   if (schedulingFailed(evidence)) return 'no follow-up: a notification call failed';
 }
 
+export const forFullTray = ({ trayLeft, strayExcuse }: Evidence) =>
+  trayLeft ? 'tray full: the app was killed before it cleared it' : strayExcuse;
+
 export const KILLED_WHILE_OPENING = 'no follow-up: they had run out, and the launch was killed';
 
 export const CHANGE_CUT_SHORT = 'sounded after a change that a kill cut short';

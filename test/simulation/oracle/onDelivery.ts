@@ -23,7 +23,7 @@ export function reviewDelivery({ doubt, evidence, score, hold }: Inquiry, delive
   if (rings > 0)
     count(hindrance ? score.hindered : score.lived, hindrance ?? 'rings on time', rings);
   if (hindrance === 'trayFull')
-    hold(broken('kept', `${id} found the tray full`), evidence.strayExcuse);
+    hold(broken('kept', `${id} found the tray full`), excuses.forFullTray(evidence));
   if (!('sound' in delivery)) return;
 
   if (!evidence.heard.has(id)) evidence.heard.set(id, delivery.dueAt);

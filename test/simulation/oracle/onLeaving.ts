@@ -27,6 +27,7 @@ function reviewKilledLaunch({ doubt, evidence, hold }: Inquiry, alerts: readonly
 export function reviewLeaving(inquiry: Inquiry) {
   const { doubt, evidence, hold } = inquiry;
   const alerts = liveAlerts(evidence.phone);
+  evidence.trayLeft = !evidence.phone.app() && evidence.phone.center.tray.size > 0;
   const earlierAlertsOf = (id: string) =>
     evidence.alertsBefore.filter(({ ringId }) => ringId === id);
 

@@ -9,7 +9,12 @@ import type { Inquiry } from './inquiry';
 import { reviewDelivery } from './onDelivery';
 import { reviewLeaving } from './onLeaving';
 import { reviewAlerts, reviewRecords } from './onRest';
-import { withAcknowledged, withPassedRings, withTimePutBack } from './passage';
+import {
+  withAcknowledged,
+  withPassedRings,
+  withRestartedSnoozes,
+  withTimePutBack,
+} from './passage';
 import { broken, count, type Score, type Violation } from './verdict';
 import { isUnfinished, type View } from './view';
 
@@ -30,6 +35,7 @@ export function createOracle(phone: Phone, score: Score) {
   }
 
   function catchUp() {
+    evidence.earliestClock = Math.min(evidence.earliestClock, time.now);
     evidence.latestClock = Math.max(evidence.latestClock, time.now);
     const isCalm = doubt.isSettled() && !timeWasChanged;
     if (isCalm && doubt.all()[0]!.armed.every(({ at }) => at > time.now)) return;
@@ -63,6 +69,7 @@ export function createOracle(phone: Phone, score: Score) {
     const sessions = Object.values(view.recent);
     const alerts = liveAlerts(phone);
     evidence.unfinished = sessions.filter(isUnfinished);
+    if (timeWasChanged) doubt.note((books) => withRestartedSnoozes(books, evidence));
     if (view.readable) reviewRecords(inquiry, view);
     reviewAlerts(inquiry, view, alerts);
     hold(checkSpeaker(view, evidence) ?? checkCaps(phone));
@@ -74,7 +81,12 @@ export function createOracle(phone: Phone, score: Score) {
     doubt.note((books) =>
       withAcknowledged(books, view, armedRings(books, alerts, evidence), time.now),
     );
-    Object.assign(evidence, { heard: new Map(), latestClock: time.now, readFailed: false });
+    Object.assign(evidence, {
+      heard: new Map(),
+      earliestClock: time.now,
+      latestClock: time.now,
+      readFailed: false,
+    });
     // An unfinished session that lies ahead loses its report only once it is missed.
     timeWasChanged &&= evidence.unfinished.length > 0;
   }

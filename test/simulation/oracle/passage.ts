@@ -1,7 +1,8 @@
 // What time, and changes to it, do to the books.
-import type { Time } from '../phone/time';
+import { MINUTE, type Time } from '../phone/time';
 import { readRingId, type Ring } from './alarms';
-import { excluding, including, wantedAt, type Books } from './books';
+import { excluding, including, wantedAt, withSnoozes, type Books } from './books';
+import type { Evidence } from './evidence';
 import type { View } from './view';
 import { instantOn } from './wallClock';
 
@@ -31,6 +32,20 @@ export function withTimePutBack(books: Books, { now, zone }: Time): Books {
     reported: excluding(books.reported, isAheadAgain),
     deleted: excluding(books.deleted, isAheadAgain),
   };
+}
+
+/** A snooze starts over at whichever moment the app finds the clock put back before its start. */
+export function withRestartedSnoozes(books: Books, { unfinished, earliestClock }: Evidence): Books {
+  const restarted = unfinished.filter(
+    ({ id, snoozedUntil, settings }) =>
+      snoozedUntil !== null &&
+      snoozedUntil >= earliestClock + settings.snoozeMinutes * MINUTE &&
+      snoozedUntil < (books.snoozes[id] ?? 0),
+  );
+  return withSnoozes(
+    books,
+    Object.fromEntries(restarted.map((each) => [each.id, each.snoozedUntil!])),
+  );
 }
 
 /** Once the app has saved all that it shows, its sessions are owed for good. */

@@ -1,5 +1,5 @@
 // Does the app show what the books say?
-import { HOUR } from '../phone/time';
+import { HOUR, MINUTE } from '../phone/time';
 import { nextRingOf } from './alarms';
 import { wantedAt, type Books } from './books';
 import { presentIn, type Evidence } from './evidence';
@@ -40,10 +40,14 @@ const extrasAreKept: Check = ({ extras }, view, { latestClock }) => {
   if (lost) return broken('kept', `${lost} is gone`);
 };
 
-const snoozesAreKept: Check = ({ snoozes }, view, { latestClock }) => {
-  for (const { id, state, snoozedUntil } of Object.values(view.recent).filter(isUnfinished)) {
+const snoozesAreKept: Check = ({ snoozes }, view, { latestClock, phone }) => {
+  for (const { id, state, snoozedUntil, settings } of Object.values(view.recent).filter(
+    isUnfinished,
+  )) {
     const until = snoozes[id];
-    if (state === 'snoozed' ? snoozedUntil !== until : (until ?? 0) > latestClock) {
+    const isRight =
+      snoozedUntil === until && until <= phone.time.now + settings.snoozeMinutes * MINUTE;
+    if (state === 'snoozed' ? !isRight : (until ?? 0) > latestClock) {
       return broken('insistent', `${id} is ${state} until ${snoozedUntil}, not ${until}`);
     }
   }

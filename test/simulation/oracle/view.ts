@@ -30,7 +30,7 @@ export interface ShownSession {
   state: 'ringing' | 'snoozed' | 'inMission' | 'completed' | 'missed';
   rangAt: number;
   snoozedUntil: number | null;
-  settings: { volume: number; fadeInSeconds: number };
+  settings: { volume: number; fadeInSeconds: number; snoozeMinutes: number };
 }
 
 export const isUnfinished = ({ state }: ShownSession) =>

@@ -88,7 +88,7 @@ async function change(
 
 export async function add(hands: Hands, { setting }: { setting: Setting }) {
   if (save(hands, draftFrom(setting, hands.phone.time)) === false) return false;
-  await hands.use(askForNotifications);
+  await hands.perform(askForNotifications);
 }
 
 /** Saves them faster than the app can store them, and one more than it may hold. */

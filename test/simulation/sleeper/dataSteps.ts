@@ -20,33 +20,33 @@ export async function deleteReport(hands: Hands, { pick }: { pick: number }) {
   if (!report || isUnfinished(report) || !isCalm(hands)) return false;
   const ids = [report.id, selectRecheckOf(hands.state(), report.id)?.id ?? []].flat();
   hands.oracle.attempt('reports', (books) => withoutReports(books, ids));
-  if (!(await hands.use((runtime) => deleteWithUndo(runtime, report).done)))
+  if (!(await hands.perform((runtime) => deleteWithUndo(runtime, report).done)))
     hands.oracle.refused('reports');
 }
 
 export async function backUp(hands: Hands) {
   const books = { ...hands.oracle.books(), extras: [], armed: [] };
-  if (!isCalm(hands) || !(await hands.use(saveBackup)).ok) return false;
+  if (!isCalm(hands) || !(await hands.perform(saveBackup)).ok) return false;
   hands.backup = { books, text: hands.documents().saved().at(-1)!.text };
 }
 
 async function replaceAll(
   hands: Hands,
   books: Books,
-  useCase: (runtime: Runtime) => Promise<{ ok: boolean }>,
+  task: (runtime: Runtime) => Promise<{ ok: boolean }>,
 ) {
   if (!isCalm(hands)) return false;
   hands.oracle.attempt('everything', () => books);
   // The backup may be from a time that lies ahead again.
   hands.oracle.timeChanged();
-  if (!(await hands.use(useCase)).ok) hands.oracle.refused('everything');
+  if (!(await hands.perform(task)).ok) hands.oracle.refused('everything');
 }
 
 export async function restore(hands: Hands) {
   const { backup } = hands;
   if (!backup) return false;
   hands.documents().offer(backup.text);
-  const picked = await hands.use(pickBackup);
+  const picked = await hands.perform(pickBackup);
   if (!picked.ok) throw new Error(`The app refuses its own backup: ${picked.error.code}`);
   return replaceAll(hands, backup.books, (runtime) => restoreBackup(runtime, picked.value));
 }

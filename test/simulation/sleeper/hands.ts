@@ -58,8 +58,8 @@ export function createHands(phone: Phone, oracle: Oracle) {
     newName: (prefix: string) => `${prefix}${++names}`,
     press: (action: Action) => runtime.store.dispatch(action).ok,
 
-    async use<Value>(useCase: (runtime: Runtime) => Promise<Value>) {
-      const result = useCase(runtime);
+    async perform<Value>(task: (runtime: Runtime) => Promise<Value>) {
+      const result = task(runtime);
       await wait();
       return result;
     },

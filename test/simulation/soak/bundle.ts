@@ -33,6 +33,8 @@ export async function bundleWorker(patch?: Patch) {
     plugins: patch ? [patching(patch)] : [],
     bundle: true,
     platform: 'node',
+    format: 'iife',
+    banner: { js: "'use strict';" },
     write: false,
   });
   return outputFiles[0]!.text;

@@ -129,3 +129,15 @@ it('submits everything again when it cannot tell whether alarms have become exac
   await app.setForeground(false);
   expect(schedule).toHaveBeenCalledTimes(app.phone.notifier.capacity);
 });
+
+it('starts a snooze over when the clock is put back behind it', async () => {
+  const app = await bedside();
+  await app.save('a');
+  await app.sleepUntil('2026-06-01T07:00');
+  await app.snooze();
+  app.phone.clock.setTime('2026-05-29T12:00');
+  await app.relaunch();
+  expect(app.armed()[0]).toBe(instant('2026-05-29T12:05'));
+  await app.until('2026-05-29T12:05');
+  expect(app.stored('sessions')).toMatchObject([{ state: 'ringing', snoozeCount: 1 }]);
+});
