@@ -4,24 +4,23 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Keyboard } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { selectWakeStage } from '../application/selectors/wake';
-import { deferred } from '../components/deferred';
 import { Ground } from '../components/layout/Backdrop';
 import { Coverable } from '../components/layout/Coverable';
 import { LayerHost } from '../components/layout/Layers';
 import { Trouble } from '../components/layout/Trouble';
 import { useSelector } from '../hooks/useSelector';
 import { useTakesTouches } from '../hooks/useTakesTouches';
-import { useWarmUp } from '../hooks/useWarmUp';
 import { WakeFlow } from '../screens/wake/WakeFlow';
 import { NightOnly } from '../theme/NightOnly';
+import { RootNavigator } from './RootNavigator';
 
 interface Props {
   /** Something is on screen, so the splash can go. */
   onDrawn: () => void;
 }
 
-const RootNavigator = deferred(async () => (await import('./RootNavigator')).RootNavigator);
-const WARM_UPS = [RootNavigator.preload];
+/** Requires are inlined, so React Navigation first runs when this is drawn, inside its boundary. */
+const Navigator = ({ onDrawn }: Props): ReactElement => <RootNavigator onReady={onDrawn} />;
 
 /** The wake flow stands above the navigator: it needs none to load, and outlives one that crashes. */
 export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Props): ReactElement {
@@ -30,7 +29,6 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
   const waking = stage !== 'none';
   const [navigating, setNavigating] = useState(!waking);
   if (!waking && !navigating) setNavigating(true);
-  useWarmUp(WARM_UPS, !navigating && stage !== 'mission');
   // A second tap on Snooze would land on the switches of the alarm list.
   const takesTouches = useTakesTouches({ covered: stage === 'ringing', atFirst: true });
 
@@ -47,9 +45,9 @@ export const WakeOverNavigator = memo(function WakeOverNavigator({ onDrawn }: Pr
     <>
       <StatusBar style={waking || mode === 'night' ? 'light' : 'dark'} />
       {navigating && (
-        <Coverable covered={waking || !takesTouches}>
+        <Coverable wholly={waking} covered={waking || !takesTouches}>
           <ErrorBoundary FallbackComponent={Trouble} onError={onDrawn}>
-            <RootNavigator onReady={onDrawn} />
+            <Navigator onDrawn={onDrawn} />
           </ErrorBoundary>
         </Coverable>
       )}
