@@ -43,7 +43,7 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
     took,
     ...marks.map((mark) => t(`reports.marks.${mark}`)),
     snoozeCount > 0 && t('reports.snoozes', { count: snoozeCount }),
-    format.date(date, 'dayMonthYear'),
+    format.date(date, 'long'),
   ];
 
   return (
@@ -78,10 +78,12 @@ export function ReportRow({ report, selected = false, onOpen, onDelete }: Props)
         )}
         {marks.length > 0 && <ReportMarks report={report} />}
         {snoozeCount > 0 && (
-          <Text variant="caption" tone="quiet">
-            <Icon name="moon" size={11} tone="quiet" />
-            {` ${snoozeCount}`}
-          </Text>
+          <Snoozes>
+            <Icon name="moon" size={12} tone="quiet" />
+            <Text variant="caption" tone="quiet">
+              {snoozeCount}
+            </Text>
+          </Snoozes>
         )}
       </Result>
     </Row>
@@ -114,4 +116,10 @@ const Words = styled.View<{ $stacked: boolean }>`
 const Result = styled.View<{ $stacked: boolean }>`
   ${({ $stacked }) => ($stacked ? 'align-items: flex-start;' : 'max-width: 40%; align-items: flex-end;')}
   gap: 2px;
+`;
+
+const Snoozes = styled.View`
+  flex-direction: row;
+  align-items: center;
+  gap: ${({ theme }) => theme.space.xs}px;
 `;
