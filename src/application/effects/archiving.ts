@@ -2,6 +2,7 @@ import type { Instant } from '../../domain/time/types';
 import { DAY } from '../../domain/time/units';
 import { isOpen } from '../../domain/wake/rules';
 import type { WakeSession } from '../../domain/wake/types';
+import { succeeds } from '../../services/succeeds';
 import type { Vault } from '../../services/types/Vault';
 import type { Store } from '../store';
 
@@ -32,10 +33,7 @@ export async function archiveOldReports(store: Store, { archive }: Vault): Promi
   if (batch.length < SMALLEST_BATCH) return;
 
   // On a failure the reports stay where they are, and the next run tries again.
-  const added = await archive.add(batch).then(
-    () => true,
-    () => false,
-  );
+  const added = await succeeds(archive.add(batch));
   const current = store.getState().sessions;
   const unchanged = batch.filter((report) => current[report.id] === report);
   const outdated = batch.filter((report) => current[report.id] !== report);

@@ -3,6 +3,7 @@ import type { AlertTone } from '../../notifications/AlarmNotifier';
 import { parseAlertId } from '../../notifications/alertId';
 import type { Plan, PlannedAlert } from '../../notifications/planner';
 import { createWording, isSameVoice, readsAlike, type Voice } from '../../notifications/wording';
+import { succeeds } from '../../services/succeeds';
 import type { Services } from '../../services/types/Services';
 import { selectMayNotify } from '../selectors/alarms';
 import { selectRingingSessions } from '../selectors/wake';
@@ -10,12 +11,6 @@ import type { State } from '../state';
 
 /** Brings the phone in line with a plan, and resolves to the planned alerts that it now holds. */
 export type Scheduler = (plan: Plan, state: State) => Promise<Set<string>>;
-
-const succeeds = (attempt: Promise<unknown>): Promise<boolean> =>
-  attempt.then(
-    () => true,
-    () => false,
-  );
 
 export function createScheduler({ notifier, handset }: Services): Scheduler {
   // Empty at launch, so all is submitted again: Android can list alarms that it has dropped.

@@ -1,4 +1,5 @@
 import { armedRingIds, planAlerts } from '../../notifications/planner';
+import { createTaskQueue } from '../../services/taskQueue';
 import type { Services } from '../../services/types/Services';
 import type { CollectionName, Vault } from '../../services/types/Vault';
 import type { Action } from '../actions';
@@ -38,15 +39,9 @@ function callsForRun({ type }: Action, before: State, after: State): boolean {
 export function startUpkeep(store: Store, vault: Vault, services: Services): Upkeep {
   const { notifier } = services;
   const schedule = createScheduler(services);
-  let queue: Promise<unknown> = Promise.resolve();
+  const { inTurn: exclusively, drained: settled } = createTaskQueue();
   let runIsWaiting = false;
   let trayIsAnswered = false;
-
-  function exclusively<Value>(task: () => Promise<Value>): Promise<Value> {
-    const result = queue.then(task);
-    queue = result.catch(() => undefined);
-    return result;
-  }
 
   async function save(): Promise<void> {
     const saved = await vault.save(store.getState());
@@ -105,12 +100,6 @@ export function startUpkeep(store: Store, vault: Vault, services: Services): Upk
     runIsWaiting = true;
     exclusively(run).catch(console.error);
   });
-
-  async function settled(): Promise<void> {
-    const awaited = queue;
-    await awaited;
-    if (queue !== awaited) await settled();
-  }
 
   return { exclusively, settled, stop };
 }

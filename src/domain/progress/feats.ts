@@ -1,4 +1,5 @@
 import type { MissionResult } from '../missions/types';
+import { mistakesOf } from '../reports/report';
 import { weekdayOf } from '../time/calendar';
 import type { Moment } from '../time/types';
 import { MINUTE } from '../time/units';
@@ -19,7 +20,7 @@ export function featsOf(
   tally: Tally,
   { now, zone }: Moment,
 ): Feat[] {
-  const mistakes = played.events.filter(({ type }) => type === 'missionFailedAttempt').length;
+  const mistakes = mistakesOf(played);
   const alarms = closed.filter(({ kind }) => kind === 'alarm');
   const firstOfMorning = alarms.some(({ date }) => tally.mornings[date] !== 'woke');
   const { date, hour } = wallTimeIn(now, zone);

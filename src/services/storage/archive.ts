@@ -1,4 +1,5 @@
 import { indexById } from '../../domain/byId';
+import { groupBy } from '../../domain/groupBy';
 import { monthOf } from '../../domain/time/calendar';
 import type { LocalMonth } from '../../domain/time/types';
 import type { WakeSession } from '../../domain/wake/types';
@@ -24,16 +25,6 @@ const nameOf = ({ month, number }: Address): string => `archive.${month}.${numbe
 /** Of two copies of a report, the later one counts. */
 const distinct = (reports: readonly WakeSession[]): WakeSession[] =>
   Object.values(indexById(reports));
-
-function byMonth(reports: readonly WakeSession[]): Map<LocalMonth, WakeSession[]> {
-  const months = new Map<LocalMonth, WakeSession[]>();
-  for (const report of reports) {
-    const month = monthOf(report.date);
-    if (!months.has(month)) months.set(month, []);
-    months.get(month)?.push(report);
-  }
-  return months;
-}
 
 interface PagedArchive extends Archive {
   /** What is wrong with the pages that have been opened. */
@@ -92,7 +83,7 @@ export function createArchive(shelf: Shelf): PagedArchive {
     read: async (month) => distinct((await openMonth(month)).flatMap(({ reports }) => reports)),
     async add(reports) {
       const lastPages = new Map((await addresses()).map((address) => [address.month, address]));
-      for (const [month, ofMonth] of byMonth(reports)) {
+      for (const [month, ofMonth] of groupBy(reports, ({ date }) => monthOf(date))) {
         await append(ofMonth, lastPages.get(month) ?? { month, number: 1 });
       }
     },

@@ -15,7 +15,7 @@ import { sessionFields } from './shapes/sessions';
 import { envelopeText } from './slot';
 import { exceedsBytes } from './textSize';
 
-export const MAX_PAGE_BYTES = 512 * 1024;
+const MAX_PAGE_BYTES = 512 * 1024;
 
 const gap = whole({ min: Number.MIN_SAFE_INTEGER, max: Number.MAX_SAFE_INTEGER });
 

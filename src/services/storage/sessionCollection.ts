@@ -1,4 +1,5 @@
 import { indexById, type ById } from '../../domain/byId';
+import { groupBy } from '../../domain/groupBy';
 import type { TimelineEvent, WakeSession } from '../../domain/wake/types';
 import type { ReadFault } from '../types/Vault';
 import { anyObject, identifier, listOf, nullable, type JsonObject } from './codec';
@@ -94,10 +95,9 @@ export function sessionCollection(shelf: Shelf): Collection<ById<WakeSession>> {
       await Promise.all([sessionSlot.fetch(), timelineSlot.fetch()]);
     },
     open(surroundings) {
-      const eventsBySession = new Map<string, FiledEvent[]>();
-      for (const event of timelineSlot.open(() => readEvent)) {
-        if (!eventsBySession.has(event.sessionId)) eventsBySession.set(event.sessionId, []);
-        eventsBySession.get(event.sessionId)?.push(event);
+      const events = timelineSlot.open(() => readEvent);
+      const eventsBySession = groupBy(events, ({ sessionId }) => sessionId);
+      for (const event of events) {
         if (/^e\d{1,15}$/.test(event.id)) {
           lastEventNumber = Math.max(lastEventNumber, Number(event.id.slice(1)));
         }

@@ -1,3 +1,4 @@
+import { succeeds } from '../succeeds';
 import type { KeyValueStore } from '../types/KeyValueStore';
 import { exceedsBytes } from './textSize';
 
@@ -154,10 +155,7 @@ export function createShelf(keyValues: KeyValueStore): ReplaceableShelf {
     async erase() {
       await readable().catch(ignore);
       // A full disk has no room for the journal, and must still be erasable.
-      const decided = await set(JOURNAL, journalText([])).then(
-        () => true,
-        () => false,
-      );
+      const decided = await succeeds(set(JOURNAL, journalText([])));
       const undecided = survivors;
       survivors = [];
       await finishReplacement().catch((error: unknown) => {

@@ -7,7 +7,7 @@ export const FORMAT_VERSION = 1;
 export const envelopeText = (records: readonly unknown[], header?: JsonObject): string =>
   JSON.stringify({ version: FORMAT_VERSION, ...header, records });
 
-export const NO_RECORDS = envelopeText([]);
+const NO_RECORDS = envelopeText([]);
 
 /** Whether the fault means that what the key holds is unknown, so that it must not be written. */
 export const locksKey = (fault: ReadFault | undefined): boolean =>

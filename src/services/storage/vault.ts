@@ -1,4 +1,5 @@
 import type { WakeSession } from '../../domain/wake/types';
+import { createTaskQueue } from '../taskQueue';
 import type { Clock } from '../types/Clock';
 import type { KeyValueStore } from '../types/KeyValueStore';
 import type { CollectionName, ReadFaults, StoredData, Vault, VaultReading } from '../types/Vault';
@@ -31,13 +32,7 @@ export function createVault(keyValues: KeyValueStore, clock: Pick<Clock, 'zone'>
     get: async (name) => (justWritten ? (justWritten.get(name) ?? null) : shelf.get(name)),
   });
   const allNames = Object.keys(collections) as CollectionName[];
-
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  function inTurn<Value>(task: () => Promise<Value>): Promise<Value> {
-    const result = lastTurn.then(task);
-    lastTurn = result.catch(() => undefined);
-    return result;
-  }
+  const { inTurn } = createTaskQueue();
 
   const faults = (): ReadFaults =>
     withoutBlanks(

@@ -1,3 +1,9 @@
+import {
+  missionDurationMs,
+  missionTypeOf,
+  mistakesOf,
+  ringToUpMs,
+} from '../../../domain/reports/report';
 import { twoDigits, wallTimeAtOffset } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/types';
 import { SECOND } from '../../../domain/time/units';
@@ -20,27 +26,24 @@ function localTime(at: Instant | null, { utcOffsetMinutes }: WakeSession): Cell 
   return `${date} ${[hour, minute, second].map(twoDigits).join(':')}`;
 }
 
-const secondsBetween = (from: Instant | null, to: Instant | null): Cell =>
-  from === null || to === null ? null : Math.floor((to - from) / SECOND);
+const inSeconds = (ms: number | null): Cell => (ms === null ? null : Math.floor(ms / SECOND));
 
 const COLUMNS: Record<string, (report: WakeSession) => Cell> = {
   date: (report) => report.date,
   label: (report) => asText(report.settings.label),
   kind: (report) => report.kind,
   state: (report) => report.state,
-  mission: (report) => report.playedMission ?? report.settings.mission.type,
+  mission: missionTypeOf,
   scheduled_for: (report) => localTime(report.scheduledFor, report),
   rang_at: (report) => localTime(report.early ? null : report.rangAt, report),
   opened_at: (report) => localTime(report.openedAt, report),
   mission_started_at: (report) => localTime(report.missionStartedAt, report),
   mission_ended_at: (report) => localTime(report.missionEndedAt, report),
   utc_offset_minutes: (report) => report.utcOffsetMinutes,
-  mission_seconds: (report) => secondsBetween(report.missionStartedAt, report.missionEndedAt),
-  ring_to_up_seconds: (report) =>
-    secondsBetween(report.early ? null : report.rangAt, report.missionEndedAt),
+  mission_seconds: (report) => inSeconds(missionDurationMs(report)),
+  ring_to_up_seconds: (report) => inSeconds(ringToUpMs(report)),
   snoozes: (report) => report.snoozeCount,
-  failed_attempts: (report) =>
-    report.events.filter(({ type }) => type === 'missionFailedAttempt').length,
+  failed_attempts: mistakesOf,
 };
 
 export function reportsCsv(reports: readonly WakeSession[]): string {
