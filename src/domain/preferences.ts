@@ -1,11 +1,10 @@
+import type { SnoozeSettings } from './alarms/types';
+
 export const THEME_CHOICES = ['system', 'day', 'night'] as const;
 export const LANGUAGE_CHOICES = ['system', 'en', 'es', 'de'] as const;
 
-export interface Preferences {
-  /** With the next two, what a new alarm starts from. */
-  snoozeEnabled: boolean;
-  snoozeMinutes: number;
-  maxSnoozes: number;
+/** Its snooze settings are what a new alarm starts from. */
+export interface Preferences extends SnoozeSettings {
   theme: (typeof THEME_CHOICES)[number];
   language: (typeof LANGUAGE_CHOICES)[number];
   /** Null leaves the lead to the creature that joined first. */

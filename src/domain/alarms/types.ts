@@ -1,16 +1,19 @@
 import type { Mission } from '../missions/types';
 import type { Instant, LocalDate, TimeOfDay, Weekday } from '../time/types';
 
+export interface SnoozeSettings {
+  snoozeEnabled: boolean;
+  snoozeMinutes: number;
+  maxSnoozes: number;
+}
+
 /** How a ring sounds and is stopped. Rings and sessions carry a snapshot of it. */
-export interface WakeSettings {
+export interface WakeSettings extends SnoozeSettings {
   label: string;
   mission: Mission;
   soundId: string;
   volume: number;
   vibrate: boolean;
-  snoozeEnabled: boolean;
-  snoozeMinutes: number;
-  maxSnoozes: number;
   /** 0 starts at the set volume. */
   fadeInSeconds: number;
   /** How long after the mission "Still awake?" is asked; null never asks. */

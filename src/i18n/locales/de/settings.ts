@@ -31,9 +31,6 @@ export const settings: Copy['settings'] = {
   },
   snooze: {
     heading: 'Standard fürs Schlummern',
-    allow: 'Schlummern erlauben',
-    length: 'Dauer',
-    limit: 'Maximale Anzahl',
     footnote: 'Neue Wecker starten mit diesen Werten. Bestehende behalten ihre eigenen.',
   },
   appearance: {

@@ -29,9 +29,6 @@ export const settings = {
   },
   snooze: {
     heading: 'Default snooze',
-    allow: 'Allow snooze',
-    length: 'Snooze length',
-    limit: 'Maximum snoozes',
     footnote: 'New alarms start with these. The ones you have keep their own.',
   },
   appearance: {

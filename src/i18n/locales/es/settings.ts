@@ -31,9 +31,6 @@ export const settings: Copy['settings'] = {
   },
   snooze: {
     heading: 'Posponer por defecto',
-    allow: 'Permitir posponer',
-    length: 'Duración',
-    limit: 'Máximo de veces',
     footnote: 'Las alarmas nuevas empiezan así. Las que ya tienes no cambian.',
   },
   appearance: {
