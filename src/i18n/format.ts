@@ -89,7 +89,7 @@ export function formatSpan(ms: number, t: TFunction): string {
   return parts.join(' ') || t('common.span.seconds', { amount: 0 });
 }
 
-export function formatList(items: readonly string[], t: TFunction): string {
+function formatList(items: readonly string[], t: TFunction): string {
   const last = items.at(-1) ?? '';
   if (items.length < 2) return last;
   return t('common.listEnd', { others: items.slice(0, -1).join(', '), last });

@@ -14,8 +14,6 @@ import { dispatchOrThrow } from './seedPhone';
 import { settle } from './settle';
 import { createTestPhone, type PhoneOptions } from './testPhone';
 
-export type Bedside = Awaited<ReturnType<typeof bedside>>;
-
 /** The app without its screens, open on a test phone. */
 export async function bedside(options?: PhoneOptions) {
   const phone = createTestPhone(options);

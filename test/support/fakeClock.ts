@@ -4,7 +4,7 @@ import { settle } from './settle';
 /** Epoch milliseconds, an ISO instant, or a wall time such as `2026-06-01T07:00`. */
 export type Time = number | string;
 
-export const DEFAULT_ZONE = 'Europe/Berlin';
+const DEFAULT_ZONE = 'Europe/Berlin';
 
 /** A Monday. */
 export const DEFAULT_TIME = '2026-06-01T06:00';

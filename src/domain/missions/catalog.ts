@@ -56,16 +56,18 @@ export const MISSION_TYPES = Object.keys(CATALOG) as readonly MissionType[];
 
 export const kindOf = (type: MissionType): MissionKind => CATALOG[type].kind;
 
-export const settingsOf = (type: MissionType): [SettingName, Setting][] =>
+export const declaredSettings = (type: MissionType): [SettingName, Setting][] =>
   Object.entries(CATALOG[type].settings) as [SettingName, Setting][];
 
 /** A mission at its initial settings. Without a type, the one that a new alarm gets. */
 export function defaultMission(type: MissionType = 'arithmetic'): Mission {
-  const config = Object.fromEntries(settingsOf(type).map(([name, { initial }]) => [name, initial]));
+  const config = Object.fromEntries(
+    declaredSettings(type).map(([name, { initial }]) => [name, initial]),
+  );
   return { type, config } as Mission;
 }
 
-export const isMissionType = (value: unknown): value is MissionType =>
+const isMissionType = (value: unknown): value is MissionType =>
   MISSION_TYPES.some((type) => type === value);
 
 const fieldOf = (value: unknown, name: string): unknown => Reflect.get(Object(value), name);
@@ -80,6 +82,6 @@ export function isValidMission(value: unknown): value is Mission {
   const config = fieldOf(value, 'config');
   return (
     isMissionType(type) &&
-    settingsOf(type).every(([name, setting]) => allows(setting, fieldOf(config, name)))
+    declaredSettings(type).every(([name, setting]) => allows(setting, fieldOf(config, name)))
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
 import { PageScroll } from '../../components/layout/PageScroll';

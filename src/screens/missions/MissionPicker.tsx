@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { selectWakeStage } from '../../application/selectors/wake';
 import { askForMotion } from '../../application/usecases/askForMotion';
 import { SectionHeading } from '../../components/common/SectionHeading';

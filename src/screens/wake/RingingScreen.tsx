@@ -15,7 +15,7 @@ import { useSelector } from '../../hooks/useSelector';
 import { ringTitle } from '../../i18n/ringTitle';
 import { describeMission } from '../missions/describeMission';
 import { missionIcon } from '../missions/missionIcon';
-import { ClockFace } from './components/ClockFace';
+import { TimeNow } from './components/TimeNow';
 import { DawnLayout } from './components/DawnLayout';
 import { SnoozeButton } from './components/SnoozeButton';
 
@@ -64,7 +64,7 @@ export function RingingScreen({ session, others }: Props): ReactElement {
         </>
       }
     >
-      <ClockFace />
+      <TimeNow />
       <Title role="heading" variant="title" align="center">
         {title}
       </Title>

@@ -9,7 +9,7 @@ export interface PreviewOptions {
   notifications?: PermissionState;
 }
 
-export const zoneOf = (page: Page) =>
+const zoneOf = (page: Page) =>
   page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
 
 /** Jumps the page's clock forward. Each timer that fell due runs once. */

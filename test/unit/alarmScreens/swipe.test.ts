@@ -1,10 +1,5 @@
 import { expect, it } from 'vitest';
-import {
-  followDrag,
-  isSwipe,
-  startDrag,
-  swipeDeletes,
-} from '../../../src/screens/alarms/logic/swipe';
+import { followDrag, isSwipe, startDrag, swipeDeletes } from '../../../src/components/swipe/drag';
 
 const dragThrough = (points: number[][]) =>
   points

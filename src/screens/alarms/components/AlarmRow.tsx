@@ -1,6 +1,6 @@
 import { memo, useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { selectIsNotArmed } from '../../../application/selectors/alarms';
 import { Card } from '../../../components/common/Card';
 import { IconButton } from '../../../components/common/IconButton';
@@ -9,6 +9,7 @@ import { Pill } from '../../../components/common/Pill';
 import { Tappable } from '../../../components/common/Tappable';
 import { Text } from '../../../components/common/Text';
 import { Toggle } from '../../../components/common/Toggle';
+import { SwipeToDelete } from '../../../components/swipe/SwipeToDelete';
 import type { Alarm } from '../../../domain/alarms/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSelector } from '../../../hooks/useSelector';
@@ -17,7 +18,6 @@ import type { AlarmCommands } from '../hooks/useAlarmCommands';
 import { alarmName } from '../logic/describeAlarm';
 import { describeSchedule } from '../logic/describeDays';
 import { ClockFace } from './ClockFace';
-import { SwipeToDelete } from './SwipeToDelete';
 
 type Shown = 'hour' | 'minute' | 'label' | 'repeatDays' | 'chosenDate' | 'mission' | 'enabled';
 

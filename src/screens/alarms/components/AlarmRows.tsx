@@ -1,7 +1,7 @@
 import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { selectAlarms } from '../../../application/selectors/alarms';
 import { IconButton } from '../../../components/common/IconButton';
 import { SectionHeading } from '../../../components/common/SectionHeading';

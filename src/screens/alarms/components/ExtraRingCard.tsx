@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { selectMayNotify } from '../../../application/selectors/alarms';
 import { ErrorNote } from '../../../components/common/ErrorNote';
 import { IconButton } from '../../../components/common/IconButton';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { askForNotifications } from '../../../application/usecases/askForNotifications';
 import { TappableCard } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { selectNextRing } from '../../../application/selectors/alarms';
 import { Button } from '../../../components/common/Button';
 import { HeroCard } from '../../../components/common/HeroCard';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { selectMayNotify } from '../../../application/selectors/alarms';
 import { Button } from '../../../components/common/Button';
 import { ErrorNote } from '../../../components/common/ErrorNote';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { IconDisc } from '../../../components/common/IconDisc';
 import { RowText } from '../../../components/common/RowText';

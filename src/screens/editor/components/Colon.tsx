@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Text } from '../../../components/common/Text';
 
 export function Colon(): ReactElement {

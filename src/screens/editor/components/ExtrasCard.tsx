@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Card } from '../../../components/common/Card';
 import { ErrorNote } from '../../../components/common/ErrorNote';
 import { Icon } from '../../../components/common/Icon';

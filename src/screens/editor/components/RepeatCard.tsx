@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { FormCard } from '../../../components/common/FormCard';
 import { Pill } from '../../../components/common/Pill';
 import { Tappable } from '../../../components/common/Tappable';

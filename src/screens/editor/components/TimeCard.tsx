@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { FormCard } from '../../../components/common/FormCard';
 import { IconButton } from '../../../components/common/IconButton';
 import { Text } from '../../../components/common/Text';

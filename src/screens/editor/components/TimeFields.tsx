@@ -1,7 +1,7 @@
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { Segments } from '../../../components/common/Segments';
 import { twoDigits } from '../../../domain/time/calendar';
 import type { TimeOfDay } from '../../../domain/time/types';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { twoDigits } from '../../../domain/time/calendar';
 import type { TimeOfDay } from '../../../domain/time/types';
 import { useFormat } from '../../../hooks/useFormat';

@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform, type ScrollView } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { adjustActions } from '../../../components/common/adjustActions';
 import { useWheel } from '../hooks/useWheel';
 import { createWheelTrack } from '../logic/wheelTrack';

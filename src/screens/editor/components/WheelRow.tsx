@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Animated } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Text } from '../../../components/common/Text';
 
 export const ROW_HEIGHT = 52;

@@ -1,7 +1,7 @@
 import type { ComponentRef, ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import type { ColorToken } from '../../../theme/theme';
 import { useTypeStyle } from '../../../theme/typography';

@@ -1,7 +1,7 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, type TextInput } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Shudder } from '../../../components/common/Shudder';
 import { Text } from '../../../components/common/Text';
 import { DURATION } from '../../../theme/motion';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from 'react-native';
-import styled, { css } from 'styled-components/native';
+import { styled, css } from 'styled-components/native';
 import type { MissionViewProps } from '../MissionViewProps';
 import { useQuiz } from './useQuiz';
 

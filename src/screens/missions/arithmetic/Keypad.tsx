@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled, { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { Tappable } from '../../../components/common/Tappable';
 import { Text } from '../../../components/common/Text';

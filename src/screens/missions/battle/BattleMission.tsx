@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { MissionFrame } from '../components/MissionFrame';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import type { MissionViewProps } from '../MissionViewProps';

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Animated, Easing, type ViewProps } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { CreatureArt } from '../../../art/CreatureArt';
 import { ELEMENT_COLORS, ELEMENT_ICONS } from '../../../art/elements';
 import { BUTTER } from '../../../art/pen/palette';

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { Animated } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { ELEMENT_COLORS } from '../../../art/elements';
 import { Text } from '../../../components/common/Text';
 import type { Blow } from '../../../domain/missions/battle';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import type { Side } from '../../../domain/missions/battle';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import { Combatant } from './Combatant';

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { VERDICT_LOOKS, type Verdict } from '../components/Remark';
 

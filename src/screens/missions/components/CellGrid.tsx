@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Shudder } from '../../../components/common/Shudder';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { useMissionLayout } from '../hooks/useMissionLayout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import type { SwapReason } from '../../../domain/missions/types';

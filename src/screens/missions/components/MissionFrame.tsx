@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View, type ViewStyle } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import type { Bounds } from '../../../domain/bounds';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import { useMissionRun } from '../hooks/useMissionRun';

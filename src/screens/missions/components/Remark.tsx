@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
 import { useMissionLayout } from '../hooks/useMissionLayout';

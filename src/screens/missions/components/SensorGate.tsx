@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { checkSensors } from '../../../application/usecases/checkSensors';
 import { Spinner } from '../../../components/common/Spinner';
 import { Text } from '../../../components/common/Text';

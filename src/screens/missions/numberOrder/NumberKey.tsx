@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { Tappable } from '../../../components/common/Tappable';
 import { Text } from '../../../components/common/Text';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { MissionArt } from '../../../art/MissionArt';
 import { TappableCard } from '../../../components/common/Card';
 import { Icon } from '../../../components/common/Icon';

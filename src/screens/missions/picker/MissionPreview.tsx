@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { IconButton } from '../../../components/common/IconButton';
 import { Pill } from '../../../components/common/Pill';
 import { Backdrop } from '../../../components/layout/Backdrop';

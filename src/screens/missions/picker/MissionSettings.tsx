@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { MissionArt } from '../../../art/MissionArt';
 import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { Text } from '../../../components/common/Text';
-import { settingsOf } from '../../../domain/missions/catalog';
+import { declaredSettings } from '../../../domain/missions/catalog';
 import type { Mission } from '../../../domain/missions/types';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { SettingControl } from './SettingControl';
@@ -36,7 +36,7 @@ export function MissionSettings({ mission, onChange, onPreview, onUse }: Props):
         </Expectation>
       </Intro>
       <Controls>
-        {settingsOf(mission.type).map(([name, setting]) => (
+        {declaredSettings(mission.type).map(([name, setting]) => (
           <SettingControl
             key={name}
             mission={mission}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { SceneArt } from '../../../art/SceneArt';
 import { BlankState } from '../../../components/common/BlankState';
 import { Button } from '../../../components/common/Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Segments } from '../../../components/common/Segments';
 import { Slider } from '../../../components/common/Slider';
 import { Stepper } from '../../../components/common/Stepper';

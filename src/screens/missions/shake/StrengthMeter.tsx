@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated } from 'react-native';
-import styled from 'styled-components/native';
+import { styled } from 'styled-components/native';
 import { Text } from '../../../components/common/Text';
 import { SHAKE_THRESHOLD_G } from '../../../domain/missions/shake';
 import { faded } from '../../../theme/theme';

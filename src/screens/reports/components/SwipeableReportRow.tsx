@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
+import { SwipeToDelete } from '../../../components/swipe/SwipeToDelete';
 import type { WakeSession } from '../../../domain/wake/types';
-import { SwipeToDelete } from '../../alarms/components/SwipeToDelete';
 import { ReportRow } from './ReportRow';
 
 interface Props {

@@ -6,7 +6,7 @@ import type { WakeSession } from '../../../domain/wake/types';
 export type ListItem = LocalMonth | WakeSession;
 
 /** A recheck has no row while the report that shows it has one. */
-export const withOwnRow = (reports: readonly WakeSession[]): WakeSession[] =>
+const withOwnRow = (reports: readonly WakeSession[]): WakeSession[] =>
   reports.filter(({ parentId }) => !parentId || !reports.some(({ id }) => id === parentId));
 
 /** Each month, followed by its reports. */

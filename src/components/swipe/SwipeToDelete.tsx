@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, Platform } from 'react-native';
-import styled from 'styled-components/native';
-import { Icon } from '../../../components/common/Icon';
-import { Text } from '../../../components/common/Text';
-import { useSwipeAway } from '../hooks/useSwipeAway';
+import { styled } from 'styled-components/native';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { useSwipeAway } from './useSwipeAway';
 
 interface Props {
   onDelete: () => void;

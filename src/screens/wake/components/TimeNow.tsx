@@ -10,7 +10,7 @@ import { useServices } from '../../../hooks/useRuntime';
 const ACROSS_THE_ROOM = { fontSize: 112, lineHeight: 128 };
 
 /** The time now, which after a few snoozes matters more than the time the alarm was set for. */
-export function ClockFace(): ReactElement {
+export function TimeNow(): ReactElement {
   const format = useFormat();
   const { isTablet } = useLayoutSize();
   const time = wallTimeIn(useNow(MINUTE), useServices().clock.zone());
