@@ -1,9 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState, type ReactElement } from 'react';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createRuntime } from '../../src/application/runtime';
-import { RuntimeContext } from '../../src/hooks/useRuntime';
-import { Shell } from '../../src/navigation/Shell';
+import { RunningApp } from '../../src/navigation/RunningApp';
 import { deviceSpeaker } from '../../src/services/device/speaker';
 import type { Services } from '../../src/services/types/Services';
 import { browserDocuments } from '../preview/browserDocuments';
@@ -29,20 +27,17 @@ const servicesOn = (desk: Desk): Services => ({
   random: Math.random,
 });
 
-/** The app as App.tsx puts it together, with its runtime lent to the panel. */
+/** The app, with its runtime lent to the panel. */
 export function AppOnDesk({ desk }: Props): ReactElement {
   const [runtime] = useState(() => createRuntime(servicesOn(desk)));
 
-  useEffect(() => {
-    void runtime.start().then(() => desk.runtime.set(runtime));
-    return () => runtime.stop();
-  }, [desk, runtime]);
-
-  return (
-    <RuntimeContext value={runtime}>
-      <SafeAreaProvider>
-        <Shell />
-      </SafeAreaProvider>
-    </RuntimeContext>
+  useEffect(
+    () =>
+      runtime.store.subscribe(({ type }) => {
+        if (type === 'storage/load') desk.runtime.set(runtime);
+      }),
+    [desk, runtime],
   );
+
+  return <RunningApp runtime={runtime} />;
 }
