@@ -18,6 +18,9 @@ interface Props {
   length: PeriodLength;
 }
 
+/** Short enough for a tile. As m:ss it would pass for a time of day. */
+const roughly = (ms: number): number => (ms < MINUTE ? ms : Math.round(ms / MINUTE) * MINUTE);
+
 function namesOf(
   date: LocalDate,
   index: number,
@@ -58,7 +61,7 @@ export function TrendCards({ trend, length }: Props): ReactElement {
         tiles={[
           {
             label: t('reports.trends.typical'),
-            value: typicalMs === null ? NO_FIGURE : format.stopwatch(typicalMs),
+            value: typicalMs === null ? NO_FIGURE : format.span(roughly(typicalMs)),
           },
           { label: t('reports.trends.snoozes'), value: snoozes },
           { label: t('reports.trends.snoozeFree'), value: share },
