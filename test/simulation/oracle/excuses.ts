@@ -31,6 +31,11 @@ export function forAbandonedSession(evidence: Evidence) {
   if (schedulingFailed(evidence)) return 'no follow-up: a notification call failed';
 }
 
+/** An app that cannot read its records takes an old notification at its word. */
+export const forEndedRing = ({ strayExcuse, readFailed }: Evidence) =>
+  strayExcuse ??
+  (readFailed ? 'sounded again: the app could not read that it had ended' : undefined);
+
 export const forFullTray = ({ trayLeft, strayExcuse }: Evidence) =>
   trayLeft ? 'tray full: the app was killed before it cleared it' : strayExcuse;
 

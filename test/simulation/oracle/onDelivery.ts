@@ -36,6 +36,6 @@ export function reviewDelivery({ doubt, evidence, score, hold }: Inquiry, delive
   if (versions.every(isLive)) return;
   hold(
     broken('silent', `${id} sounded`),
-    versions.some(isLive) ? excuses.CHANGE_CUT_SHORT : evidence.strayExcuse,
+    versions.some(isLive) ? excuses.CHANGE_CUT_SHORT : excuses.forEndedRing(evidence),
   );
 }
