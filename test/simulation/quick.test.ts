@@ -6,6 +6,7 @@ import { addScore, blankScore } from './oracle/verdict';
 import type { PhoneKind } from './phone/notifications';
 import { lives } from './sleeper/life';
 import { live } from './sleeper/live';
+import { BREAKAGES } from './soak/breakages';
 
 vi.mock('expo-notifications', () => import('./phone/modules/expoNotifications'));
 vi.mock('react-native', () => import('./phone/modules/reactNative'));
@@ -18,6 +19,10 @@ it.each<PhoneKind>(['android', 'ios'])('keeps its promises to sleepers on %s', a
   );
   expect(total.lived['rings on time']).toBeGreaterThan(100);
   expect(total.lived['killed at an await']).toBeGreaterThan(10);
+});
+
+it.each(Object.entries(BREAKAGES))('can still apply “%s”', (_name, { file, find }) => {
+  expect(fs.readFileSync(file, 'utf8').split(find)).toHaveLength(2);
 });
 
 it('has an oracle that shares no code with the app', () => {

@@ -37,6 +37,7 @@ export function createHands(phone: Phone, oracle: Oracle) {
 
   async function look() {
     await wait();
+    // Every call to the phone takes time, so if none has passed, nothing was saved or scheduled.
     const { elapsed } = phone.time;
     if (lastLook.elapsed === elapsed && lastLook.sessions === runtime.store.getState().sessions)
       return;
