@@ -22,7 +22,10 @@ function complete(state: State, played: WakeSession, result: MissionResult, mome
   const outcomes = completedOutcomes({ played, closed, result }, state, moment);
   const ended = withOutcomes(withSessions(state, [played]), outcomes);
 
-  const [recheck] = closed.flatMap((session) => recheckRing(session, moment.now) ?? []);
+  // A completion that was lost and is made again may have had its check already.
+  const [recheck] = closed
+    .flatMap((session) => recheckRing(session, moment.now) ?? [])
+    .filter(({ id }) => !(id in ended.sessions));
   const rings = recheck ? withLoneRing(ended.rings, recheck, moment.now) : ended.rings;
   return withWake(withFreshRings({ ...ended, rings }, moment), {
     playingId: null,

@@ -22,12 +22,18 @@ function withScheduledIds(state: State, plan: Plan, heldIds: ReadonlySet<string>
 
 function record(state: State, plan: Plan, heldIds: ReadonlySet<string>): State {
   const armedIds = armedRingIds(plan, heldIds);
+  // A ring whose own alert was refused is still heard through its follow-ups.
+  const followedIds = new Set(
+    plan.alerts
+      .filter(({ id, kind }) => kind === 'followUp' && heldIds.has(id))
+      .map(({ rings }) => rings[0]?.id),
+  );
   // An edit during the run has a run of its own coming, so only unchanged rings are marked.
   const marked = plan.rings.flatMap(({ id, scheduledFor }) => {
     const ring = state.rings[id];
     if (ring?.scheduledFor !== scheduledFor) return [];
     // A ring that could not be submitted again may well still be with the phone.
-    const armed = armedIds.has(id) || (ring.armed && selectMayNotify(state));
+    const armed = armedIds.has(id) || followedIds.has(id) || (ring.armed && selectMayNotify(state));
     return armed === ring.armed ? ring : { ...ring, armed };
   });
   const failed = plan.rings.filter(({ id }) => !armedIds.has(id));

@@ -31,10 +31,12 @@ const rejoinedSessions = (before: State, read: State): WakeSession[] =>
     const stored = read.sessions[standIn.id];
     if (!stored || stored === standIn || !isOpen(stored)) return [];
     // The record has its own first ring, and an ending follows from the outcome.
-    return standIn.events
+    const joined = standIn.events
       .slice(1)
       .filter(({ type }) => type !== 'missionCompleted' && type !== 'dismissed')
       .reduce(withEvent, stored);
+    // A snooze ends when the sleeper was told that it would, whatever the record's own length.
+    return { ...joined, snoozedUntil: standIn.snoozedUntil ?? joined.snoozedUntil };
   });
 
 /** Sessions that ended, and of which only the outcome was written before the app died. */

@@ -4,6 +4,8 @@ import { covers } from './alertChecks';
 import type { Alert, Evidence } from './evidence';
 import type { View } from './view';
 
+const CANCEL_FAILED = 'alert left behind: cancelling or listing failed';
+
 /** A failed cancellation takes up room, and a failed query leaves the app unsure of what is there. */
 export const schedulingFailed = ({ failures }: Evidence) =>
   failures.has('schedule') || failures.has('cancel') || failures.has('query');
@@ -21,7 +23,7 @@ export function forStrayAlert({ ringId }: Alert, view: View, { failures, unfinis
     return 'alert left behind: its replacement could not be scheduled';
   }
   if (failures.has('cancel') || failures.has('query')) {
-    return 'alert left behind: cancelling or listing failed';
+    return CANCEL_FAILED;
   }
   if (!view.readable) return 'alert left behind: storage was unreadable';
 }
@@ -32,8 +34,9 @@ export function forAbandonedSession(evidence: Evidence) {
 }
 
 /** An app that cannot read its records takes an old notification at its word. */
-export const forEndedRing = ({ strayExcuse, readFailed }: Evidence) =>
+export const forEndedRing = ({ strayExcuse, failures, readFailed }: Evidence) =>
   strayExcuse ??
+  (failures.has('cancel') ? CANCEL_FAILED : undefined) ??
   (readFailed ? 'sounded again: the app could not read that it had ended' : undefined);
 
 export const forFullTray = ({ trayLeft, strayExcuse }: Evidence) =>

@@ -60,7 +60,9 @@ export async function finishMission(hands: Hands) {
     withCompletion(books, closed, type === 'battle' ? VICTORY_XP : 0, state().storage),
   );
 
-  const asking = closed.find(({ settings }) => settings.awakeCheckMinutes !== null);
+  const asking = closed.find(
+    ({ id, settings }) => settings.awakeCheckMinutes !== null && !state().sessions[`${id}+recheck`],
+  );
   if (!asking) return;
   const at = now + (asking.settings.awakeCheckMinutes! + 1) * MINUTE;
   oracle.attempt('extras', (books) =>

@@ -79,7 +79,7 @@ it('reports a ring that was scheduled but never stored', async () => {
 
 it('keeps a snooze that was asked for while its session was unreadable', async () => {
   const app = await bedside();
-  await app.save('a');
+  await app.save('a', { snoozeMinutes: 20 });
   await app.sleepUntil('2026-06-01T07:00');
   app.phone.keyValues.reads.failAlways();
   await app.sleepUntil('2026-06-01T07:01');
@@ -140,4 +140,26 @@ it('starts a snooze over when the clock is put back behind it', async () => {
   expect(app.armed()[0]).toBe(instant('2026-05-29T12:05'));
   await app.until('2026-05-29T12:05');
   expect(app.stored('sessions')).toMatchObject([{ state: 'ringing', snoozeCount: 1 }]);
+});
+
+it('asks "Still awake?" once, though the completion was lost and made again', async () => {
+  const app = await bedside();
+  await app.save('a', { awakeCheckMinutes: 3 });
+  await app.sleepUntil('2026-06-01T07:00');
+  app.phone.keyValues.writes.failWhen((key) => key === 'morrowkin.outcomes');
+  await app.complete();
+  app.phone.kill();
+  app.phone.keyValues.writes.heal();
+  await app.sleepUntil('2026-06-01T07:05');
+  await app.complete();
+  expect(app.phone.notifier.scheduled()[0].fireAt).toBe(instant('2026-06-02T07:00'));
+});
+
+it('reports a ring that was heard only through its follow-ups', async () => {
+  const app = await bedside();
+  app.phone.notifier.scheduling.failWhen(({ id }) => id.startsWith('ring'));
+  await app.act({ type: 'rings/nap', id: 'nap', minutes: 10 });
+  app.phone.notifier.getDeliveredIds = async () => [];
+  await app.sleepUntil('2026-06-01T09:00');
+  expect(app.stored('sessions')).toMatchObject([{ id: 'nap', state: 'missed' }]);
 });
