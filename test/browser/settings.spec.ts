@@ -2,10 +2,7 @@ import { solveQuestion } from '../support/solveQuestion';
 import { seriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
-test('acceptance 3: the test alarm notifies, rings and leaves a report', async ({
-  page,
-  openApp,
-}) => {
+test('the test alarm notifies, rings and leaves a report', async ({ page, openApp }) => {
   // Playwright can neither hide a tab nor click the system's tray, so the page does both itself.
   await page.addInitScript(`
     Object.defineProperty(document, 'hidden', { get: () => Boolean(window.tabIsHidden) });

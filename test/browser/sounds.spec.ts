@@ -33,7 +33,7 @@ const keptFileCount = (page: Page) =>
 
 test.beforeEach(({ page }) => listen(page));
 
-test('acceptance check 9: a 12 MB file is refused with a message, as is each other bad file', async ({
+test('a 12 MB file is refused with a message, as is each other bad file', async ({
   page,
   openApp,
 }) => {

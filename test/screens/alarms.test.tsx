@@ -20,7 +20,7 @@ import {
 } from './alarmScreens';
 
 describe('the alarm list', () => {
-  test('acceptance 1: a fresh install shows three empty states and asks for nothing', async () => {
+  test('a fresh install shows three empty states and asks for nothing', async () => {
     await launch({ notifications: 'askable' });
     expectText('No alarms yet');
     expectText(/Keep a backup alarm/);
@@ -33,7 +33,7 @@ describe('the alarm list', () => {
     expect([app.scheduled(), app.phone.notifier.promptCount()]).toEqual([[], 0]);
   });
 
-  test('acceptance 10: a swiped alarm comes back with Undo, and so do its notifications', async () => {
+  test('a swiped alarm comes back with Undo, and so do its notifications', async () => {
     await launch({ alarms: [DAILY] });
     const [stored, scheduled] = [app.stored('alarms'), app.scheduled()];
     await swipe(0, -60);

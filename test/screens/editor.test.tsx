@@ -20,7 +20,7 @@ import {
 beforeEach(() => resize(390, 844));
 
 describe('the editor', () => {
-  test('acceptance 2: 07:00, Monday to Friday, three easy questions', async () => {
+  test('saves 07:00, Monday to Friday, with three easy questions', async () => {
     await launch({ at: '2026-05-30T10:00', notifications: 'askable' });
     await press('Create');
     expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();

@@ -26,7 +26,7 @@ async function openTonight(options) {
 const expectText = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
 
 describe('the test alarm', () => {
-  test('acceptance 3: it rings from its notification and leaves a report with both times', async () => {
+  test('it rings from its notification and leaves a report with both times', async () => {
     await openSettings();
     await press(/Test alarm in 1 minute/);
     expectText('Rings in 1:00');

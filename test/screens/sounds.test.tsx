@@ -23,7 +23,7 @@ async function openPicker(options?: AppOptions) {
 
 const choice = (name: string) => screen.getByRole('radio', { name: new RegExp(`^${name},`) });
 
-test('acceptance check 9: a 12 MB file is refused with a message, as is each other bad file', async () => {
+test('a 12 MB file is refused with a message, as is each other bad file', async () => {
   const app = await openPicker();
   const refusals: [AudioFile, RegExp][] = [
     [{ name: 'big.mp3', sizeBytes: 12_000_000 }, /“big.mp3” is larger than 10 MB/],
