@@ -1,46 +1,19 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Easing } from 'react-native';
 import { styled } from 'styled-components/native';
-import { selectMutedUntil } from '../../../application/selectors/wake';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
-import { clamp } from '../../../domain/bounds';
-import type { Instant } from '../../../domain/time/types';
 import { MUTE_MS } from '../../../domain/wake/rules';
-import { useServices } from '../../../hooks/useRuntime';
-import { useSelector } from '../../../hooks/useSelector';
-import { NATIVE_DRIVER } from '../../../theme/motion';
 import { useMissionLayout } from '../../missions/hooks/useMissionLayout';
+import { useQuietLeft } from '../hooks/useQuietLeft';
 import { Strip } from './Strip';
 
 /** Shows the quiet that each move buys running out. */
 export function MuteStrip(): ReactElement {
   const { t } = useTranslation();
   const { textGrowth } = useMissionLayout();
-  const { clock } = useServices();
-  const mutedUntil = useSelector(selectMutedUntil);
-  const [quietLeft] = useState(() => new Animated.Value(1));
-  const [ranOutAt, setRanOutAt] = useState<Instant>();
-  const isLoud = ranOutAt === mutedUntil;
-
-  useEffect(() => {
-    if (mutedUntil === null) return undefined;
-    const duration = clamp(mutedUntil - clock.now(), { min: 0, max: MUTE_MS });
-    quietLeft.setValue(duration / MUTE_MS);
-    const drain = Animated.timing(quietLeft, {
-      toValue: 0,
-      duration,
-      easing: Easing.linear,
-      useNativeDriver: NATIVE_DRIVER,
-    });
-    drain.start();
-    const cancel = clock.after(duration, () => setRanOutAt(mutedUntil));
-    return () => {
-      drain.stop();
-      cancel();
-    };
-  }, [clock, mutedUntil, quietLeft]);
+  const quietMs = useQuietLeft();
+  const isLoud = quietMs === 0;
 
   return (
     <Strip>
@@ -53,7 +26,7 @@ export function MuteStrip(): ReactElement {
         {t(isLoud ? 'wake.mute.loud' : 'wake.mute.quiet')}
       </Note>
       <Fuse aria-hidden>
-        <Unburnt style={{ transform: [{ scaleX: quietLeft }] }} />
+        <Unburnt style={{ transform: [{ scaleX: quietMs / MUTE_MS }] }} />
       </Fuse>
     </Strip>
   );
@@ -72,7 +45,7 @@ const Fuse = styled.View`
   background-color: ${({ theme }) => theme.colors.divider};
 `;
 
-const Unburnt = styled(Animated.View)`
+const Unburnt = styled.View`
   flex: 1;
   transform-origin: left;
   background-color: ${({ theme }) => theme.colors.quiet};

@@ -1,64 +1,30 @@
-import { useEffect, useState, type ReactElement } from 'react';
-import { Animated, Easing } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
-import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { NATIVE_DRIVER } from '../../../theme/motion';
 import { faded } from '../../../theme/theme';
+import { Ripples } from './Ripples';
 
 interface Props {
   size: number;
 }
 
-const RIPPLE_MS = 2400;
-
-/** Each ripple travels to where the next began, so that the loop has no seam. */
-const RIPPLES = [
-  { scale: [1, 1.22], opacity: [0.4, 0.2] },
-  { scale: [1.22, 1.44], opacity: [0.2, 0.08] },
-  { scale: [1.44, 1.66], opacity: [0.08, 0] },
-];
-
-/** A sun behind the clock, with the ring spreading from it. Plain views, as it is drawn at launch. */
+/** A sun behind the clock, with the ring spreading from it. */
 export function SunHalo({ size }: Props): ReactElement {
   const { colors } = useTheme();
-  const reducedMotion = useReducedMotion();
-  const [phase] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    if (reducedMotion) return undefined;
-    const timing = { duration: RIPPLE_MS, easing: Easing.linear, useNativeDriver: NATIVE_DRIVER };
-    const ripple = Animated.loop(Animated.timing(phase, { toValue: 1, ...timing }));
-    ripple.start();
-    return () => ripple.stop();
-  }, [phase, reducedMotion]);
-
-  const along = (outputRange: number[]): Animated.AnimatedInterpolation<number> =>
-    phase.interpolate({ inputRange: [0, 1], outputRange });
+  // Nothing else on a ringing screen needs Animated, so the first paint does not wait for it.
+  const ripples = useDeferredValue(true, false);
   const glow = `radial-gradient(circle at 50% 115%, ${faded(colors.control, 0.75)} 0%, ${faded(colors.heroFrom, 0.8)} 32%, ${faded(colors.heroTo, 0.75)} 60%, ${faded(colors.heroTo, 0.3)} 100%)`;
 
   return (
     <>
-      <Circle
-        $size={size}
-        style={{ backgroundImage: glow, borderColor: faded(colors.control, 0.4) }}
-      />
-      {RIPPLES.map(({ scale, opacity }) => (
-        <Circle
-          key={scale[0]}
-          $size={size}
-          style={{ opacity: along(opacity), transform: [{ scale: along(scale) }] }}
-        />
-      ))}
+      <Sun style={{ width: size, height: size, backgroundImage: glow }} />
+      {ripples && <Ripples size={size} />}
     </>
   );
 }
 
-const Circle = styled(Animated.View)<{ $size: number }>`
+const Sun = styled.View`
   position: absolute;
-  width: ${({ $size }) => $size}px;
-  height: ${({ $size }) => $size}px;
   border-radius: ${({ theme }) => theme.radius.round}px;
   border-width: 1px;
-  border-color: ${({ theme }) => theme.colors.control};
-  pointer-events: none;
+  border-color: ${({ theme }) => faded(theme.colors.control, 0.4)};
 `;
