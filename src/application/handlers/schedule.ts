@@ -20,6 +20,11 @@ function withScheduledIds(state: State, plan: Plan, heldIds: ReadonlySet<string>
   return withEntities(state.alarms, alarms);
 }
 
+function leftOutIds({ rings }: State, plan: Plan, armed: boolean): string[] {
+  const plannedIds = new Set(plan.rings.map(({ id }) => id));
+  return Object.keys(rings).filter((id) => !plannedIds.has(id) && rings[id]?.armed === armed);
+}
+
 function record(state: State, plan: Plan, heldIds: ReadonlySet<string>): State {
   const armedIds = armedRingIds(plan, heldIds);
   // A ring whose own alert was refused is still heard through its follow-ups.
@@ -42,7 +47,7 @@ function record(state: State, plan: Plan, heldIds: ReadonlySet<string>): State {
   return {
     ...state,
     alarms: withScheduledIds(state, plan, heldIds),
-    rings: withEntities(state.rings, marked),
+    rings: withEntities(withoutIds(state.rings, leftOutIds(state, plan, true)), marked),
     arming: {
       failedRingIds: failed.map(({ id }) => id),
       firstUnarmedAt: Number.isFinite(firstGap) ? firstGap : null,
@@ -53,8 +58,8 @@ function record(state: State, plan: Plan, heldIds: ReadonlySet<string>): State {
 export function handleSchedule(state: State, action: ScheduleAction): Handled {
   switch (action.type) {
     case 'schedule/plan': {
-      const plannedIds = new Set(action.plan.rings.map(({ id }) => id));
-      const crowdedOut = Object.keys(state.rings).filter((id) => !plannedIds.has(id));
+      // An armed ring that was crowded out stays on record until its notification is cancelled.
+      const crowdedOut = leftOutIds(state, action.plan, false);
       const rings = withEntities(withoutIds(state.rings, crowdedOut), action.plan.rings);
       return accept({ ...state, rings });
     }

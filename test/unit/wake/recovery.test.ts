@@ -163,3 +163,21 @@ it('reports a ring that was heard only through its follow-ups', async () => {
   await app.sleepUntil('2026-06-01T09:00');
   expect(app.stored('sessions')).toMatchObject([{ id: 'nap', state: 'missed' }]);
 });
+
+it('reports a ring that was crowded out of the plan, if the app died before cancelling it', async () => {
+  const app = await bedside();
+  await app.save('a');
+  app.phone.notifier.scheduling.failWhen(() => {
+    app.phone.kill();
+    return true;
+  });
+  for (let minute = 0; minute < 29; minute += 1) void app.save(`b${minute}`, { hour: 8, minute });
+  await app.until('2026-06-02T09:00');
+  expect(app.phone.notifier.sounded().map(({ fireAt }) => fireAt)).toContain(
+    instant('2026-06-02T07:00'),
+  );
+  app.phone.notifier.scheduling.heal();
+  app.phone.notifier.swipeAllAway();
+  await app.relaunch();
+  expect(app.state().sessions['a@2026-06-02T07:00']).toMatchObject({ state: 'missed' });
+});
