@@ -75,7 +75,7 @@ export function abandonedSession(books: Books, alerts: readonly Alert[], evidenc
 export function checkSpeaker(view: View, { unfinished, phone, failures }: Evidence) {
   const ringing = unfinished.filter(({ state }) => state !== 'snoozed');
   // In a mission, each move mutes the sound for a while.
-  if (ringing.some(({ state }) => state === 'inMission')) return;
+  if (ringing.some(({ state }) => view.inMission || state === 'inMission')) return;
   if (ringing.length === 0) {
     return view.loudness === null ? undefined : broken('silent', 'The app rings for nothing');
   }

@@ -13,6 +13,8 @@ export interface View {
   archived: ReadonlyMap<string, ShownSession>;
   wakes: number;
   xp: number;
+  /** A mission is on screen, which may be that of "I'm already up". */
+  inMission: boolean;
   /** From 0 to 1; null when the app plays nothing. */
   loudness: number | null;
 }

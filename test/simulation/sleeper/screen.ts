@@ -46,5 +46,6 @@ export const viewOf = (state: State, archived: View['archived'], volumes: number
     (sum, { level, xp }) => sum + 50 * level * (level - 1) + xp,
     0,
   ),
+  inMission: state.wake.playingId !== null,
   loudness: volumes[0] ?? null,
 });
