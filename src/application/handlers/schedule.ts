@@ -1,4 +1,5 @@
 import { withEntities, withoutIds } from '../../domain/byId';
+import { groupBy } from '../../domain/groupBy';
 import { accept } from '../../domain/result';
 import { armedRingIds, type Plan } from '../../notifications/planner';
 import type { ScheduleAction } from '../actions';
@@ -7,14 +8,12 @@ import type { State } from '../state';
 import type { Handled } from './handled';
 
 function withScheduledIds(state: State, plan: Plan, heldIds: ReadonlySet<string>): State['alarms'] {
-  const idsByAlarm = new Map<string | null, string[]>();
-  for (const { id, rings } of plan.alerts.filter((alert) => heldIds.has(alert.id))) {
-    for (const { alarmId } of rings) {
-      idsByAlarm.set(alarmId, [...(idsByAlarm.get(alarmId) ?? []), id]);
-    }
-  }
+  const held = plan.alerts
+    .filter(({ id }) => heldIds.has(id))
+    .flatMap(({ id, rings }) => rings.map(({ alarmId }) => ({ id, alarmId })));
+  const heldByAlarm = groupBy(held, ({ alarmId }) => alarmId);
   const alarms = Object.values(state.alarms).map((alarm) => {
-    const scheduledIds = (idsByAlarm.get(alarm.id) ?? []).sort();
+    const scheduledIds = (heldByAlarm.get(alarm.id) ?? []).map(({ id }) => id).sort();
     return scheduledIds.join() === alarm.scheduledIds.join() ? alarm : { ...alarm, scheduledIds };
   });
   return withEntities(state.alarms, alarms);
