@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { pressOnLift } from '../preview/pressOnLift';
 import { AppOnDesk } from './AppOnDesk';
 import { createDesk, type Desk } from './desk/desk';
 import { DeskPage } from './panel/DeskPage';
@@ -11,6 +12,7 @@ declare global {
 
 // The app runs in a frame, so that its window is a phone's. Both pages are this one bundle.
 if (window.frameElement) {
+  pressOnLift();
   registerRootComponent(() => <AppOnDesk desk={window.parent.desk} />);
 } else {
   void createDesk().then((desk) => {

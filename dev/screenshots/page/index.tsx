@@ -4,6 +4,7 @@ import { flushSync } from 'react-dom';
 import { App } from '../../../App';
 import type { Services } from '../../../src/services/types/Services';
 import type { TestPhone } from '../../../test/support/testPhone';
+import { pressOnLift } from '../../preview/pressOnLift';
 import { preparePhone } from './preparePhone';
 import { scaleText } from './scaleText';
 
@@ -15,6 +16,7 @@ export interface Rig {
 
 const textScale = Number(new URLSearchParams(location.search).get('textScale') ?? 1);
 scaleText(textScale);
+pressOnLift();
 
 let running: TestPhone | undefined;
 

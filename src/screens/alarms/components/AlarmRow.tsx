@@ -1,4 +1,4 @@
-import { memo, useRef, type ComponentProps, type ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { selectIsNotArmed } from '../../../application/selectors/alarms';
@@ -39,7 +39,6 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
   const { id, label, mission, enabled, pauseNote, skipNote, commands } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const held = useRef(false);
   const notArmed = useSelector((state) => selectIsNotArmed(state, id));
 
   const name = alarmName(props, format);
@@ -74,15 +73,7 @@ export const AlarmRow = memo(function AlarmRow(props: Props): ReactElement {
             if (actionName === 'longpress') showMore();
           }}
           onPress={() => props.onEdit(id)}
-          onLongPress={() => {
-            held.current = true;
-            showMore();
-          }}
-          onTouchEnd={(event) => {
-            // A browser would follow the lifted finger with a click, which closes the sheet again.
-            if (held.current) event.preventDefault();
-          }}
-          onTouchStart={() => (held.current = false)}
+          onLongPress={showMore}
         >
           <TimeLine>
             <ClockFace time={props} resting={!enabled} />
