@@ -1,10 +1,8 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { styled, useTheme } from 'styled-components/native';
-import { useReducedMotion } from '../hooks/useReducedMotion';
-import { glide } from '../theme/motion';
+import { css, styled, useTheme } from 'styled-components/native';
+import { Flourish } from '../components/motion/Flourish';
 import { BUTTER } from './pen/palette';
 import { oval } from './pen/paths';
 import { sparkles } from './pen/parts';
@@ -20,7 +18,7 @@ interface Props {
   children?: ReactNode;
 }
 
-const RISE_MS = 1600;
+const RISE = { duration: 1600, eased: true };
 const SKY = ['#2E1A24', '#6E3133', '#D9703A', '#FFC46B'] as const;
 const FAR_HILLS = '#8A4526';
 const MIDDLE_HILLS = '#4F2917';
@@ -33,13 +31,8 @@ const RIGHT_SKY = finished([sparkles([84, 12, 0.5], [112, 50, 0.4]), put(cloud()
 /** The sun comes up behind hills. The nearest is the color of the page, and runs on into it. */
 export function Sunrise({ height, headroom, children }: Props): ReactElement {
   const { colors } = useTheme();
-  const reducedMotion = useReducedMotion();
-  const [risen] = useState(() => new Animated.Value(reducedMotion ? 1 : 0));
-  useEffect(() => glide(risen, 1, reducedMotion ? 0 : RISE_MS).start(), [risen, reducedMotion]);
-
   const aside = children ? height * 0.22 : 0;
-  const translateY = risen.interpolate({ inputRange: [0, 1], outputRange: [height * 0.6, 0] });
-  const rising = { height, transform: [{ translateX: aside }, { translateY }] };
+  const rising = { translateX: [aside, aside], translateY: [height * 0.6, 0] };
   const shifted = (translateX: number) => ({ height, transform: [{ translateX }] });
 
   return (
@@ -49,12 +42,12 @@ export function Sunrise({ height, headroom, children }: Props): ReactElement {
       style={{ height: height + headroom }}
       aria-hidden
     >
-      <Centered style={[rising, { opacity: risen }]}>
+      <Rising routine={{ ...RISE, frames: { ...rising, opacity: [0, 1] } }} style={{ height }}>
         <Picture drawing={HALO} size={height * 1.5} />
-      </Centered>
-      <Centered style={rising}>
+      </Rising>
+      <Rising routine={{ ...RISE, frames: rising }} style={{ height }}>
         <Picture drawing={SUN} size={height * 0.74} />
-      </Centered>
+      </Rising>
       <Centered style={shifted(-height * 0.22)}>
         <Picture drawing={LEFT_SKY} size={height} />
       </Centered>
@@ -76,13 +69,21 @@ const Sky = styled(LinearGradient)`
   overflow: hidden;
 `;
 
-const Centered = styled(Animated.View)`
+const centered = css`
   position: absolute;
   right: 0;
   bottom: 0;
   left: 0;
   align-items: center;
   justify-content: center;
+`;
+
+const Centered = styled.View`
+  ${centered}
+`;
+
+const Rising = styled(Flourish)`
+  ${centered}
 `;
 
 const Standing = styled(Centered)`

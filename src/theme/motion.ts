@@ -1,10 +1,10 @@
-import { Animated, Easing, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 export const DURATION = { quick: 150, normal: 250, slow: 350 } as const;
 
 export const CURVE = [0.25, 1, 0.5, 1] as const;
 
-export const EASING = Easing.bezier(...CURVE);
+export const CSS_CURVE = `cubic-bezier(${CURVE.join()})`;
 
 /** A pressed control shrinks, or with reduced motion fades. */
 export const PRESSED = { scale: 0.96, opacity: 0.6 } as const;
@@ -12,10 +12,3 @@ export const PRESSED = { scale: 0.96, opacity: 0.6 } as const;
 export const DISABLED_OPACITY = 0.45;
 
 export const NATIVE_DRIVER = Platform.OS !== 'web';
-
-export const glide = (
-  value: Animated.Value,
-  toValue: number,
-  duration: number = DURATION.normal,
-): Animated.CompositeAnimation =>
-  Animated.timing(value, { toValue, duration, easing: EASING, useNativeDriver: NATIVE_DRIVER });

@@ -1,7 +1,7 @@
 import { StyleSheet, type TextStyle } from 'react-native';
 
 /** Makes each style once. Renderers skip a style that they know, and compile a new one afresh. */
-export function styleOncePer<Choices extends (string | boolean | undefined)[]>(
+export function styleOncePer<Choices extends (string | number | boolean | undefined)[]>(
   make: (...choices: Choices) => TextStyle,
 ): (...choices: Choices) => TextStyle {
   const made: Record<string, TextStyle> = {};

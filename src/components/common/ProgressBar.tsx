@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Animated, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import { clamp } from '../../domain/bounds';
-import { useGlide } from '../../hooks/useGlide';
 import { DURATION } from '../../theme/motion';
+import { Glider } from '../motion/Glider';
 
 interface Props extends Pick<ViewProps, 'style' | 'testID'> {
   /** From 0 to 1. */
@@ -24,7 +24,6 @@ export function ProgressBar({
   ...viewProps
 }: Props): ReactElement {
   const share = clamp(value, { min: 0, max: 1 });
-  const scaleX = useGlide(share, DURATION.slow);
   const meaning: ViewProps = label
     ? {
         accessible: true,
@@ -38,7 +37,7 @@ export function ProgressBar({
     : { 'aria-hidden': true };
   return (
     <Track {...meaning} {...viewProps} $height={height}>
-      <Fill $color={color} style={{ transform: [{ scaleX }] }} />
+      <Fill $color={color} to={{ scaleX: share }} duration={DURATION.slow} />
     </Track>
   );
 }
@@ -50,7 +49,7 @@ const Track = styled.View<{ $height: number }>`
   background-color: ${({ theme }) => theme.colors.divider};
 `;
 
-const Fill = styled(Animated.View)<{ $color?: string }>`
+const Fill = styled(Glider)<{ $color?: string }>`
   flex: 1;
   transform-origin: left;
   border-radius: ${({ theme }) => theme.radius.round}px;

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Animated, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { css, styled } from 'styled-components/native';
-import { useGlide } from '../../hooks/useGlide';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { Glider } from '../motion/Glider';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -28,7 +28,6 @@ export function Segments<Value extends string | number>({
   const { largeText: stacked } = useLayoutSize();
   const [trackWidth, setTrackWidth] = useState(0);
   const chosenIndex = options.findIndex((option) => option.value === value);
-  const position = useGlide(chosenIndex);
   const width = (trackWidth - 2 * INSET) / options.length;
   const slides = width > 0 && chosenIndex >= 0 && !stacked;
 
@@ -41,10 +40,7 @@ export function Segments<Value extends string | number>({
       $stacked={stacked}
     >
       {slides && (
-        <Thumb
-          $minor={minor}
-          style={{ width, transform: [{ translateX: Animated.multiply(position, width) }] }}
-        />
+        <Thumb $minor={minor} style={{ width }} to={{ translateX: chosenIndex * width }} />
       )}
       {options.map((option, index) => (
         <Segment
@@ -82,7 +78,7 @@ const chosenLook = css<{ $minor: boolean }>`
   border-color: ${({ theme }) => theme.colors.outline};
 `;
 
-const Thumb = styled(Animated.View)<{ $minor: boolean }>`
+const Thumb = styled(Glider)<{ $minor: boolean }>`
   position: absolute;
   top: ${INSET}px;
   bottom: ${INSET}px;

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { Animated } from 'react-native';
 import { styled } from 'styled-components/native';
-import { useGlide } from '../../hooks/useGlide';
+import { Glider } from '../motion/Glider';
 
 interface Props {
   on: boolean;
@@ -11,11 +10,9 @@ const TRAVEL = 20;
 
 /** The drawing of a switch. The control around it takes the press. */
 export function SwitchFace({ on }: Props): ReactElement {
-  const translateX = useGlide(on ? TRAVEL : 0);
-  const scale = translateX.interpolate({ inputRange: [0, TRAVEL], outputRange: [0.75, 1] });
   return (
     <Track $on={on}>
-      <Knob $on={on} style={{ transform: [{ translateX }, { scale }] }} />
+      <Knob $on={on} to={on ? { translateX: TRAVEL, scale: 1 } : { translateX: 0, scale: 0.75 }} />
     </Track>
   );
 }
@@ -29,7 +26,7 @@ const Track = styled.View<{ $on: boolean }>`
   background-color: ${({ theme, $on }) => ($on ? theme.colors.control : theme.colors.well)};
 `;
 
-const Knob = styled(Animated.View)<{ $on: boolean }>`
+const Knob = styled(Glider)<{ $on: boolean }>`
   width: 24px;
   height: 24px;
   border-radius: 12px;

@@ -1,7 +1,8 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Pressable, type PressableProps, type ViewProps } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { DISABLED_OPACITY, DURATION, glide, PRESSED } from '../../theme/motion';
+import { DISABLED_OPACITY, DURATION, PRESSED } from '../../theme/motion';
+import { glide } from '../motion/glide';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: ViewProps['style'];

@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
 import { Pressable, type ViewProps } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { CURVE, DISABLED_OPACITY, DURATION, PRESSED } from '../../theme/motion';
+import { DISABLED_OPACITY, DURATION, PRESSED } from '../../theme/motion';
 import { styleOncePer } from '../../theme/styleOncePer';
+import { transitionOf } from '../motion/transition';
 import type { TappableProps } from './Tappable';
 
 const feedbackOf = styleOncePer((pressed: boolean, fades: boolean, disabled: boolean) => ({
-  transitionProperty: 'transform, opacity',
-  transitionDuration: `${DURATION.quick}ms`,
-  transitionTimingFunction: `cubic-bezier(${CURVE.join()})`,
   ...(pressed && (fades ? { opacity: PRESSED.opacity } : { transform: `scale(${PRESSED.scale})` })),
   ...(disabled && { opacity: DISABLED_OPACITY }),
 }));
 
-/** A browser has no native driver, so a CSS transition spares React a render for every frame. */
 export function Tappable({
   role = 'button',
   style,
@@ -26,7 +23,11 @@ export function Tappable({
       role={role}
       onKeyDown={role === 'button' ? undefined : clickOnSpace}
       {...pressableProps}
-      style={({ pressed }) => [style, feedbackOf(pressed, reducedMotion, disabled)]}
+      style={({ pressed }) => [
+        style,
+        transitionOf(DURATION.quick),
+        feedbackOf(pressed, reducedMotion, disabled),
+      ]}
     />
   );
 }

@@ -1,19 +1,19 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, useTheme } from 'styled-components/native';
 import { SECOND } from '../../domain/time/units';
 import { announce } from '../../hooks/announce';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { useServices } from '../../hooks/useRuntime';
 import { useScreenReader } from '../../hooks/useScreenReader';
 import type { ToastMessage } from '../../hooks/useShowToast';
-import { glide } from '../../theme/motion';
+import { DURATION } from '../../theme/motion';
 import { Icon } from '../common/Icon';
 import { Tappable } from '../common/Tappable';
 import { Text } from '../common/Text';
+import { Flourish } from '../motion/Flourish';
+import type { Routine } from '../motion/routine';
 
 interface Props {
   toast: ToastMessage;
@@ -24,6 +24,7 @@ const MAX_WIDTH = 480;
 const GLANCE_MS = 4 * SECOND;
 const DECISION_MS = 8 * SECOND;
 const SCREEN_READER_MS = 30 * SECOND;
+const RISE: Routine = { frames: { translateY: [16, 0] }, duration: DURATION.normal, eased: true };
 
 export function Toast({ toast, onDismiss }: Props): ReactElement {
   const { t } = useTranslation();
@@ -32,8 +33,6 @@ export function Toast({ toast, onDismiss }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { width, gutter } = useLayoutSize();
   const screenReader = useScreenReader();
-  const reducedMotion = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(0));
   const { message, onUndo } = toast;
   const isError = toast.tone === 'error';
   const ink = isError ? 'onDanger' : 'onControl';
@@ -41,11 +40,6 @@ export function Toast({ toast, onDismiss }: Props): ReactElement {
 
   useEffect(() => clock.after(stayMs, onDismiss), [clock, toast, stayMs, onDismiss]);
   useEffect(() => announce(toast.message), [toast]);
-  useEffect(() => {
-    if (reducedMotion) return;
-    translateY.setValue(space.md);
-    glide(translateY, 0).start();
-  }, [toast, translateY, reducedMotion, space.md]);
 
   return (
     <Dock
@@ -59,7 +53,9 @@ export function Toast({ toast, onDismiss }: Props): ReactElement {
         onStartShouldSetResponder={() => !onUndo}
         onResponderRelease={onDismiss}
         $error={isError}
-        style={{ boxShadow: shadow.raised, transform: [{ translateY }] }}
+        style={{ boxShadow: shadow.raised }}
+        routine={RISE}
+        cue={toast}
       >
         <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={ink} />
         <Message variant="label" tone={ink}>
@@ -87,7 +83,7 @@ const Dock = styled.View`
   align-self: center;
 `;
 
-const Slip = styled(Animated.View)<{ $error: boolean }>`
+const Slip = styled(Flourish)<{ $error: boolean }>`
   flex-flow: row wrap;
   align-items: center;
   justify-content: flex-end;

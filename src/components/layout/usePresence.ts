@@ -1,7 +1,8 @@
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { Animated } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { DURATION, glide } from '../../theme/motion';
+import { DURATION } from '../../theme/motion';
+import { glide } from '../motion/glide';
 import { lendFocus } from './focus';
 
 interface Presence<Props> {

@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
-import { DURATION, EASING, glide } from '../../theme/motion';
+import { DURATION } from '../../theme/motion';
+import { EASING, glide } from '../motion/glide';
 import { followDrag, isSwipe, startDrag, swipeDeletes, type Drag } from './drag';
 
 interface SwipeAway {

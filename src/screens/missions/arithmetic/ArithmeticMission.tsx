@@ -1,32 +1,24 @@
 import { useRef, type ComponentRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Shudder } from '../../../components/common/Shudder';
-import { Text } from '../../../components/common/Text';
-import { DURATION } from '../../../theme/motion';
 import { MissionFrame } from '../components/MissionFrame';
 import { Remark } from '../components/Remark';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { keyframes, useFlourish } from '../hooks/useFlourish';
 import { useHandler } from '../hooks/useHandler';
-import { useMissionLayout } from '../hooks/useMissionLayout';
 import type { MissionViewProps } from '../MissionViewProps';
 import { AnswerField } from './AnswerField';
 import { Keypad, KEYPAD_HEIGHT } from './Keypad';
+import { Question } from './Question';
 import { useQuiz } from './useQuiz';
-
-/** The longest question, "88 × 88 + 88", is about this many times as wide as its type is high. */
-const QUESTION_EMS = 6.8;
 
 export function ArithmeticMission(props: MissionViewProps<'arithmetic'>): ReactElement {
   const { t } = useTranslation();
-  const fontSize = Math.round(useMissionLayout().controlsWidth / QUESTION_EMS);
   const { quiz, entry, write, submit } = useQuiz(props);
   const { question, solved: done, mistakes } = quiz;
   const total = props.config.questionCount;
   const field = useRef<ComponentRef<typeof TextInput>>(null);
-  const arrival = useFlourish(question, DURATION.normal);
   const addDigit = useHandler((digit: string) => write(entry + digit));
   const erase = useHandler(() => write(entry.slice(0, -1)));
 
@@ -52,22 +44,7 @@ export function ArithmeticMission(props: MissionViewProps<'arithmetic'>): ReactE
         controlsHeight={KEYPAD_HEIGHT}
         prompt={
           <>
-            <Animated.View
-              style={{ transform: [{ scale: keyframes(arrival, [0.86, 1, 1.02, 1]) }] }}
-            >
-              <Text
-                testID="question"
-                variant="clock"
-                weight="bold"
-                align="center"
-                tabular={false}
-                // It is as large as the screen's width allows already.
-                allowFontScaling={false}
-                style={{ fontSize, lineHeight: Math.round(fontSize * 1.2) }}
-              >
-                {question.text}
-              </Text>
-            </Animated.View>
+            <Question question={question} />
             <Shudder trigger={mistakes}>
               <AnswerField
                 ref={field}

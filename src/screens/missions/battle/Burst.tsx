@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { Animated } from 'react-native';
 import { Icon, type IconName } from '../../../components/common/Icon';
-import { keyframes, useFlourish } from '../hooks/useFlourish';
+import { Flourish } from '../../../components/motion/Flourish';
 
 interface Props {
   icon: IconName;
@@ -11,6 +10,8 @@ interface Props {
   duration?: number;
 }
 
+const FLIGHT = { opacity: [0, 1, 1, 1, 0.6, 0], scale: [0.1, 0.35, 0.72, 0.9, 0.97, 1] };
+
 /** A ring of sparks that flies apart once, from its parent's center. */
 export const Burst = memo(function Burst({
   icon,
@@ -19,17 +20,11 @@ export const Burst = memo(function Burst({
   reach,
   duration = 560,
 }: Props): ReactElement {
-  const phase = useFlourish(true, duration);
   const spark = reach * 0.36;
   return (
-    <Animated.View
-      style={{
-        position: 'absolute',
-        width: 2 * reach + spark,
-        height: 2 * reach + spark,
-        opacity: keyframes(phase, [0, 1, 1, 1, 0.6, 0]),
-        transform: [{ scale: keyframes(phase, [0.1, 0.35, 0.72, 0.9, 0.97, 1]) }],
-      }}
+    <Flourish
+      routine={{ frames: FLIGHT, duration }}
+      style={{ position: 'absolute', width: 2 * reach + spark, height: 2 * reach + spark }}
     >
       {Array.from({ length: count }, (_, index) => {
         const angle = 0.5 + (2 * Math.PI * index) / count;
@@ -44,6 +39,6 @@ export const Burst = memo(function Burst({
           />
         );
       })}
-    </Animated.View>
+    </Flourish>
   );
 });

@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { BUTTER, CREAM, NAVY, ORANGE, PEACH, PLUM, SKY } from '../../../art/pen/palette';
-import { useGlide } from '../../../hooks/useGlide';
+import { Glider } from '../../../components/motion/Glider';
 import { faded } from '../../../theme/theme';
-import { keyframes } from '../hooks/useFlourish';
 
 interface Props {
   /** From 0, the end of the night, to 1, with the sun up. */
@@ -35,14 +34,17 @@ const STARS = (
 
 /** The battle's sky. The sun climbs as the wild creature tires, and a win brings the morning. */
 export const Daybreak = memo(function Daybreak({ light, sunSize }: Props): ReactElement {
-  const rise = useGlide(light, RISE_MS);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundImage: NIGHT_SKY }]}>
       {STARS}
-      <Animated.View
-        style={[StyleSheet.absoluteFill, { opacity: rise, backgroundImage: MORNING_SKY }]}
+      <Glider
+        to={{ opacity: light }}
+        duration={RISE_MS}
+        style={[StyleSheet.absoluteFill, { backgroundImage: MORNING_SKY }]}
       />
-      <Animated.View
+      <Glider
+        to={{ translateY: -sunSize * (0.22 + 0.78 * light) }}
+        duration={RISE_MS}
         style={{
           position: 'absolute',
           left: '27%',
@@ -52,7 +54,6 @@ export const Daybreak = memo(function Daybreak({ light, sunSize }: Props): React
           borderRadius: sunSize,
           backgroundImage: `linear-gradient(${CREAM.lit}, ${BUTTER.lit})`,
           boxShadow: `0px 0px 48px 14px ${faded(BUTTER.lit, 0.45)}`,
-          transform: [{ translateY: keyframes(rise, [-sunSize * 0.22, -sunSize]) }],
         }}
       />
     </View>

@@ -1,27 +1,16 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
-import type { Side } from '../../../domain/missions/battle';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import { Combatant } from './Combatant';
 import { Daybreak } from './Daybreak';
-import { FOOTHOLDS, Habitat } from './Habitat';
+import { Habitat } from './Habitat';
 import { NamePlate } from './NamePlate';
 import type { BattleScene } from './useBattle';
 
 interface Props {
   scene: BattleScene;
 }
-
-/** How far down its picture a creature's feet are. */
-const FEET = 0.92;
-
-const standing = (side: Side, size: number): ViewStyle => ({
-  left: `${FOOTHOLDS[side].cx}%`,
-  top: `${FOOTHOLDS[side].cy}%`,
-  marginLeft: -size / 2,
-  marginTop: -size * FEET,
-});
 
 /** Everything is placed in percent and nothing is measured, so the first frame is already right. */
 export function Stage({ scene }: Props): ReactElement {
@@ -37,8 +26,8 @@ export function Stage({ scene }: Props): ReactElement {
     <Frame>
       <Daybreak sunSize={near / 2} light={1 - wild.hp / wild.maxHp} />
       <Habitat element={wild.species.element} />
-      <Combatant side="wild" scene={scene} size={far} style={standing('wild', far)} />
-      <Combatant side="lead" scene={scene} size={near} style={standing('lead', near)} />
+      <Combatant side="wild" scene={scene} size={far} />
+      <Combatant side="lead" scene={scene} size={near} />
       <NamePlate side="wild" fighter={wild} roomy={!isCompact} />
       <NamePlate side="lead" fighter={lead} roomy={!isCompact} />
     </Frame>

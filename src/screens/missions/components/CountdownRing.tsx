@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Icon, type IconName } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
+import { Flourish } from '../../../components/motion/Flourish';
+import type { Routine } from '../../../components/motion/routine';
 import { useMissionLayout } from '../hooks/useMissionLayout';
 import { DURATION } from '../../../theme/motion';
 import { useAnnouncement } from '../hooks/useAnnouncement';
-import { keyframes, useFlourish } from '../hooks/useFlourish';
 import { RingDial } from './RingDial';
 
 interface Props {
@@ -21,12 +21,12 @@ interface Props {
 /** Speech could not keep up with every step or shake. */
 const ANNOUNCE_EVERY = 5;
 const SMALLER_NUMBER = { fontSize: 56, lineHeight: 62 };
+const PULSE: Routine = { frames: { scale: [1, 1.12, 1.04, 1] }, duration: DURATION.normal };
 
 /** A ring that fills, around the number that is left. */
 export function CountdownRing({ done, total, icon, unit }: Props): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useMissionLayout();
-  const beat = useFlourish(done, DURATION.normal);
   const milestone = done - (done % Math.max(ANNOUNCE_EVERY, Math.round(total / 10)));
   useAnnouncement(t('missions.progress', { done: milestone, total }));
 
@@ -34,11 +34,11 @@ export function CountdownRing({ done, total, icon, unit }: Props): ReactElement 
     <Middle>
       <RingDial share={done / total} />
       <Icon name={icon} size={isCompact ? 24 : 32} />
-      <Animated.View style={{ transform: [{ scale: keyframes(beat, [1, 1.12, 1.04, 1]) }] }}>
+      <Flourish routine={PULSE} cue={done}>
         <Text variant="giant" style={isCompact && SMALLER_NUMBER}>
           {total - done}
         </Text>
-      </Animated.View>
+      </Flourish>
       <Text
         variant={isCompact ? 'caption' : 'label'}
         weight="medium"

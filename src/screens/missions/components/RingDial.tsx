@@ -2,8 +2,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
+import { EASING } from '../../../components/motion/glide';
 import { useReducedMotion } from '../../../hooks/useReducedMotion';
-import { DURATION, EASING } from '../../../theme/motion';
+import { DURATION } from '../../../theme/motion';
 
 interface Props {
   /** From 0 to 1. */

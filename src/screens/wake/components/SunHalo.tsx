@@ -10,7 +10,7 @@ interface Props {
 /** A sun behind the clock, with the ring spreading from it. */
 export function SunHalo({ size }: Props): ReactElement {
   const { colors } = useTheme();
-  // Nothing else on a ringing screen needs Animated, so the first paint does not wait for it.
+  // Nothing else on a ringing screen moves, so the first paint does not wait for that code.
   const ripples = useDeferredValue(true, false);
   const glow = `radial-gradient(circle at 50% 115%, ${faded(colors.control, 0.75)} 0%, ${faded(colors.heroFrom, 0.8)} 32%, ${faded(colors.heroTo, 0.75)} 60%, ${faded(colors.heroTo, 0.3)} 100%)`;
 
