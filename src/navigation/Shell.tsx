@@ -9,7 +9,7 @@ import { useServices } from '../hooks/useRuntime';
 import { useSelector } from '../hooks/useSelector';
 import { Localized } from '../i18n/Localized';
 import { dayTheme, nightTheme, type Theme } from '../theme/theme';
-import { InterLoadedContext } from '../theme/typography';
+import { IconsLoadedContext, InterLoadedContext } from '../theme/typography';
 import { useBundledFonts } from '../theme/useBundledFonts';
 import { WakeOverNavigator } from './WakeOverNavigator';
 
@@ -26,7 +26,7 @@ export function Shell(): ReactElement {
   const markDrawn = useCallback(() => setDrawn(true), []);
 
   // Screens never wait for fonts. The splash does, briefly, unless an alarm is ringing behind it.
-  const awaitsFonts = fonts === 'loading' && !alarmed;
+  const awaitsFonts = fonts.isLoading && !alarmed;
   useEffect(() => {
     if (drawn && awaitsFonts) return clock.after(FONT_PATIENCE_MS, hideSplash);
     if (drawn) hideSplash();
@@ -35,16 +35,18 @@ export function Shell(): ReactElement {
 
   return (
     <ThemeProvider theme={theme}>
-      <InterLoadedContext value={fonts === 'loaded'}>
-        <Ground>
-          {loaded && (
-            <Localized>
-              <Toaster hushed={alarmed}>
-                <WakeOverNavigator onDrawn={markDrawn} />
-              </Toaster>
-            </Localized>
-          )}
-        </Ground>
+      <InterLoadedContext value={fonts.hasInter}>
+        <IconsLoadedContext value={fonts.hasIcons}>
+          <Ground>
+            {loaded && (
+              <Localized>
+                <Toaster hushed={alarmed}>
+                  <WakeOverNavigator onDrawn={markDrawn} />
+                </Toaster>
+              </Localized>
+            )}
+          </Ground>
+        </IconsLoadedContext>
       </InterLoadedContext>
     </ThemeProvider>
   );

@@ -31,6 +31,9 @@ const SYSTEM_WEIGHTS = { regular: '400', medium: '500', semiBold: '600', bold: '
 /** False while Inter is loading or if it failed. Text is then set in the system's typeface. */
 export const InterLoadedContext = createContext(true);
 
+/** False while Ionicons is loading or if it failed. An icon then only keeps its place. */
+export const IconsLoadedContext = createContext(true);
+
 const typeStyleOf = styleOncePer(
   (variant: TextVariant, chosenWeight: FontWeight | undefined, hasInter: boolean) => {
     const { weight: usualWeight, ...metrics } = TYPE_SCALE[variant];

@@ -5,16 +5,16 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 
-const FONT_FILES = {
-  Inter_400Regular,
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  ...Ionicons.font,
-};
+interface BundledFonts {
+  hasInter: boolean;
+  hasIcons: boolean;
+  isLoading: boolean;
+}
 
-export function useBundledFonts(): 'loading' | 'loaded' | 'failed' {
-  const [loaded, error] = useFonts(FONT_FILES);
-  if (error) return 'failed';
-  return loaded ? 'loaded' : 'loading';
+const INTER = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+export function useBundledFonts(): BundledFonts {
+  const [hasInter, interError] = useFonts(INTER);
+  const [hasIcons, iconsError] = useFonts(Ionicons.font);
+  return { hasInter, hasIcons, isLoading: !(hasInter || interError) || !(hasIcons || iconsError) };
 }

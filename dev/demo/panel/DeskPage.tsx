@@ -39,7 +39,7 @@ export function DeskPage({ desk }: Props): ReactElement {
               />
             </Bezel>
             <Side>
-              {runtime && fonts !== 'loading' && (
+              {runtime && !fonts.isLoading && (
                 <RuntimeContext value={runtime}>
                   <Panel desk={desk} />
                 </RuntimeContext>

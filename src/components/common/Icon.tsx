@@ -1,7 +1,10 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ComponentProps, type ReactElement } from 'react';
+import { memo, use, type ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { styleOncePer } from '../../theme/styleOncePer';
 import type { ColorToken } from '../../theme/theme';
+import { IconsLoadedContext } from '../../theme/typography';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -11,10 +14,21 @@ interface Props {
   tone?: ColorToken;
   /** For a color that is not the theme's, such as an element's. */
   color?: string;
-  style?: ComponentProps<typeof Ionicons>['style'];
+  style?: TextProps['style'];
 }
 
-/** Decorative: the control or text beside it carries the name. */
+const glyphStyleOf = styleOncePer((fontSize: number, color: string) => ({
+  fontFamily: Ionicons.getFontFamily(),
+  fontWeight: 'normal',
+  fontSize,
+  color,
+  minWidth: fontSize,
+}));
+
+/**
+ * Decorative: the control or text beside it carries the name. It is one text, where the library's
+ * own component is three, and asks the system about its font each time that it appears.
+ */
 export const Icon = memo(function Icon({
   name,
   size = 20,
@@ -24,6 +38,13 @@ export const Icon = memo(function Icon({
 }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Ionicons aria-hidden name={name} size={size} color={color ?? colors[tone]} style={style} />
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[glyphStyleOf(size, color ?? colors[tone]), style]}
+    >
+      {use(IconsLoadedContext) ? String.fromCodePoint(Number(Ionicons.glyphMap[name])) : ''}
+    </Text>
   );
 });
