@@ -2,6 +2,7 @@ import { MINUTE } from '../../src/domain/time/units';
 import type { AlarmNotifier } from '../../src/notifications/AlarmNotifier';
 import type { Clock } from '../../src/services/types/Clock';
 import type { Unsubscribe } from '../../src/services/types/common';
+import { afterPaint } from './afterPaint';
 import { browserHandset } from './browserHandset';
 import { browserTray } from './browserTray';
 import { freshTask } from './freshTask';
@@ -65,7 +66,7 @@ export function createBrowserNotifier(clock: Clock): AlarmNotifier {
       ids.forEach(pending.remove);
     },
     cancelAll: async () => pending.list().forEach(({ id }) => pending.remove(id)),
-    getPermission: () => freshTask().then(browserTray.permission),
+    getPermission: () => afterPaint().then(browserTray.permission),
     requestPermission: browserTray.requestPermission,
     onReceived: (listener) => subscribe(receivers, listener),
     onTapped: (listener) => subscribe(tapListeners, listener),

@@ -15,6 +15,11 @@ export const selectAlarms = memoized(
     ),
 );
 
+export const selectAlarmIds = memoized(
+  (state) => [selectAlarms(state)],
+  (alarms): string[] => alarms.map(({ id }) => id),
+);
+
 /** Of every kind, soonest first. */
 export const selectRings = memoized(
   (state) => [state.rings],

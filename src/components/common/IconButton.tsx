@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -10,7 +10,7 @@ interface Props extends Omit<TappableProps, 'children'> {
   variant?: 'plain' | 'soft' | 'solid';
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   variant = 'plain',
@@ -25,7 +25,7 @@ export function IconButton({
       )}
     </Target>
   );
-}
+});
 
 const Target = styled(Tappable)`
   width: ${({ theme }) => theme.size.target}px;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 import type { ColorToken } from '../../theme/theme';
@@ -11,14 +11,19 @@ interface Props extends Pick<ViewProps, 'style'> {
   tone?: Emphasis;
 }
 
-export function IconDisc({ icon, size = 36, tone = 'plain', style }: Props): ReactElement {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  size = 36,
+  tone = 'plain',
+  style,
+}: Props): ReactElement {
   const { fill, ink } = EMPHASES[tone];
   return (
     <Disc $size={size} $fill={fill} style={style}>
       <Icon name={icon} size={Math.round(size * 0.53)} tone={ink} />
     </Disc>
   );
-}
+});
 
 const Disc = styled.View<{ $size: number; $fill: ColorToken }>`
   width: ${({ $size }) => $size}px;

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { startTransition, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { ShowToastContext, type ToastMessage } from '../../hooks/useShowToast';
 import { Toast } from './Toast';
 
@@ -10,10 +10,15 @@ interface Props {
 
 export function Toaster({ hushed, children }: Props): ReactElement {
   const [toast, setToast] = useState<ToastMessage | null>(null);
+  // The tap that raised a toast is painted first.
+  const show = useCallback(
+    (next: ToastMessage | null) => startTransition(() => setToast(next)),
+    [],
+  );
   const dismiss = useCallback(() => setToast(null), []);
   if (hushed && toast) setToast(null);
   return (
-    <ShowToastContext value={setToast}>
+    <ShowToastContext value={show}>
       {children}
       {toast && <Toast toast={toast} onDismiss={dismiss} />}
     </ShowToastContext>

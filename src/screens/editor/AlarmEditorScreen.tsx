@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/common/Button';
@@ -30,15 +30,18 @@ export function AlarmEditorScreen(): ReactElement {
   const noRoom = form.errorAt('room');
 
   const [asking, setAsking] = useState(false);
-  const [finished, setFinished] = useState(false);
-  const finish = (): void => setFinished(true);
-  usePreventRemove(draftState.isDirty && !finished, () => {
+  // Not state, which would draw the whole form once more before it left.
+  const finished = useRef(false);
+  const finish = (): void => {
+    if (finished.current) return;
+    finished.current = true;
+    navigation.goBack();
+  };
+  usePreventRemove(draftState.isDirty, ({ data }) => {
+    if (finished.current) return navigation.dispatch(data.action);
     Keyboard.dismiss();
     setAsking(true);
   });
-  useEffect(() => {
-    if (finished) navigation.goBack();
-  }, [finished, navigation]);
 
   return (
     <Page
@@ -58,7 +61,7 @@ export function AlarmEditorScreen(): ReactElement {
       }
     >
       <AlarmQuestions form={form} alarmId={alarmId} onDeleted={finish} />
-      <DiscardSheet open={asking && !finished} onStay={() => setAsking(false)} onDiscard={finish} />
+      <DiscardSheet open={asking} onStay={() => setAsking(false)} onDiscard={finish} />
     </Page>
   );
 }

@@ -1,20 +1,13 @@
 import { memo, useCallback, useDeferredValue, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { styled } from 'styled-components/native';
-import { selectAlarms } from '../../../application/selectors/alarms';
-import { IconButton } from '../../../components/common/IconButton';
-import { SectionHeading } from '../../../components/common/SectionHeading';
+import { selectAlarmIds } from '../../../application/selectors/alarms';
 import { deferred } from '../../../components/deferred';
-import { MINUTE } from '../../../domain/time/units';
-import { useFormat } from '../../../hooks/useFormat';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSelector } from '../../../hooks/useSelector';
 import { useWarmUp } from '../../../hooks/useWarmUp';
 import { useAlarmCommands } from '../hooks/useAlarmCommands';
-import { useMoment } from '../hooks/useMoment';
-import { describePause, describeSkips } from '../logic/describeAlarm';
 import { AlarmRow } from './AlarmRow';
+import { AlarmsHeading } from './AlarmsHeading';
 
 const AlarmActionsSheet = deferred(
   async () => (await import('./AlarmActionsSheet')).AlarmActionsSheet,
@@ -36,11 +29,8 @@ export const AlarmRows = memo(function AlarmRows({
   onEdit,
   onSwiping,
 }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const moment = useMoment(MINUTE);
   const commands = useAlarmCommands();
-  const alarms = useSelector(selectAlarms);
+  const ids = useSelector(selectAlarmIds);
   const [actions, setActions] = useState<{ alarmId: string | null; open: boolean } | null>(null);
   const showActions = useCallback(
     (alarmId: string | null) => setActions({ alarmId, open: true }),
@@ -55,33 +45,12 @@ export const AlarmRows = memo(function AlarmRows({
 
   return (
     <View>
-      <Heading
-        title={t('alarms.heading')}
-        trailing={
-          alarms.length > 1 && (
-            <IconButton
-              icon="ellipsis-horizontal"
-              label={t('alarms.actions.openAll')}
-              disabled={!alarms.some(({ enabled }) => enabled)}
-              onPress={() => showActions(null)}
-            />
-          )
-        }
-      />
-      {alarms.slice(0, drawn).map((alarm) => (
+      <AlarmsHeading onMore={() => showActions(null)} />
+      {ids.slice(0, drawn).map((id) => (
         <AlarmRow
-          key={alarm.id}
-          id={alarm.id}
-          hour={alarm.hour}
-          minute={alarm.minute}
-          label={alarm.label}
-          repeatDays={alarm.repeatDays}
-          chosenDate={alarm.chosenDate}
-          mission={alarm.mission}
-          enabled={alarm.enabled}
-          pauseNote={describePause(alarm, moment, format, t)}
-          skipNote={describeSkips(alarm, moment, format, t)}
-          selected={alarm.id === selectedId}
+          key={id}
+          id={id}
+          selected={id === selectedId}
           commands={commands}
           onEdit={onEdit}
           onMore={showActions}
@@ -94,9 +63,3 @@ export const AlarmRows = memo(function AlarmRows({
     </View>
   );
 });
-
-const Heading = styled(SectionHeading)`
-  min-height: ${({ theme }) => theme.size.target}px;
-  align-content: center;
-  margin-top: -12px;
-`;

@@ -10,8 +10,8 @@ import { MINUTE } from '../../../domain/time/units';
 import { wallTimeIn } from '../../../domain/time/zone';
 import { canStartEarly } from '../../../domain/wake/rules';
 import { useFormat } from '../../../hooks/useFormat';
+import { useLaggingSelector } from '../../../hooks/useLaggingSelector';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
-import { useSelector } from '../../../hooks/useSelector';
 import { useAlarmCommands } from '../hooks/useAlarmCommands';
 import { useMoment } from '../hooks/useMoment';
 import { describeWhen } from '../logic/describeAlarm';
@@ -29,7 +29,7 @@ export function NextRingCard(): ReactElement {
   const moment = useMoment(MINUTE);
   const commands = useAlarmCommands();
   const { width, isSplit, isCompact, largeText } = useLayoutSize();
-  const ring = useSelector(selectNextRing);
+  const ring = useLaggingSelector(selectNextRing);
   const earlyAlarmId = ring && canStartEarly(ring, moment.now) ? ring.alarmId : null;
   const time = ring && wallTimeIn(ring.scheduledFor, moment.zone);
   const isTight = isCompact || width < (isSplit ? ROOMY_SPLIT_WIDTH : ROOMY_WIDTH);

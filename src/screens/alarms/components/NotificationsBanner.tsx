@@ -12,10 +12,8 @@ export function NotificationsBanner(): ReactElement | null {
   const runtime = useRuntime();
   const showToast = useShowToast();
   const permission = useSelector((state) => state.phone.notifications);
-  const hasRings = useSelector((state) => selectRings(state).length > 0);
-
   // A fresh install has not been asked yet, and is asked when its first alarm is saved.
-  const askable = permission === 'askable' && hasRings;
+  const askable = useSelector((state) => permission === 'askable' && selectRings(state).length > 0);
   if (!askable && permission !== 'denied') return null;
 
   const openSettings = (): void =>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** A line of advice, or how the last try went. */
-export function Remark({ text, verdict }: Props): ReactElement {
+export const Remark = memo(function Remark({ text, verdict }: Props): ReactElement {
   const { isCompact, textGrowth } = useMissionLayout();
   const look = verdict && VERDICT_LOOKS[verdict];
   return (
@@ -34,7 +34,7 @@ export function Remark({ text, verdict }: Props): ReactElement {
       </Words>
     </Line>
   );
-}
+});
 
 const Line = styled.View`
   min-height: 22px;

@@ -1,18 +1,22 @@
-import type { ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { Icon } from '../../../components/common/Icon';
 import { Text } from '../../../components/common/Text';
+import { SECOND } from '../../../domain/time/units';
 import { MUTE_MS } from '../../../domain/wake/rules';
 import { useMissionLayout } from '../../missions/hooks/useMissionLayout';
 import { useQuietLeft } from '../hooks/useQuietLeft';
 import { Strip } from './Strip';
 
-/** Shows the quiet that each move buys running out. */
+/** Shows the quiet that each move buys running out. A move is painted first. */
 export function MuteStrip(): ReactElement {
+  return <Quiet quietMs={useDeferredValue(Math.ceil(useQuietLeft() / SECOND) * SECOND)} />;
+}
+
+const Quiet = memo(function Quiet({ quietMs }: { quietMs: number }) {
   const { t } = useTranslation();
   const { textGrowth } = useMissionLayout();
-  const quietMs = useQuietLeft();
   const isLoud = quietMs === 0;
 
   return (
@@ -30,7 +34,7 @@ export function MuteStrip(): ReactElement {
       </Fuse>
     </Strip>
   );
-}
+});
 
 const Note = styled(Text)`
   flex-shrink: 1;
