@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { instant } from '../support/fakeClock';
 import {
   adjust,
@@ -137,6 +138,23 @@ describe('the editor', () => {
     await scrollTo(contentOffset.y + snapToOffsets[2]);
     await press('Save');
     expect(armed()).toEqual([instant('2026-06-01T09:00')]);
+  });
+
+  test('a wheel that something else scrolled goes back to the time that will be saved', async () => {
+    await launch();
+    await press('New alarm');
+    const [hours] = screen.getAllByTestId('wheel-strip', { includeHiddenElements: true });
+    const { contentOffset, snapToOffsets } = hours.props;
+    ScrollView.prototype.scrollTo.mockClear();
+    await send(hours, 'scroll', {
+      nativeEvent: { contentOffset: { y: contentOffset.y + snapToOffsets[2] } },
+    });
+    await app.perform(() => jest.advanceTimersByTime(300));
+    expect(ScrollView.prototype.scrollTo.mock.calls).toEqual([
+      [{ y: contentOffset.y, animated: false }],
+    ]);
+    await press('Save');
+    expect(armed()).toEqual([MONDAY]);
   });
 
   test('a wrong time and a long label are named, and the form keeps its values', async () => {

@@ -1,4 +1,12 @@
-import { useLayoutEffect, useMemo, useState, type ComponentRef, type RefObject } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ComponentRef,
+  type RefObject,
+} from 'react';
 import {
   Animated,
   type NativeScrollEvent,
@@ -33,6 +41,8 @@ interface Wheel {
   turnTo: (row: number) => void;
 }
 
+const REST_MS = 250;
+
 /** Keeps a scroll view and a value in step. */
 export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Options): Wheel {
   const glides = !useReducedMotion();
@@ -59,6 +69,15 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
   const turnTo = (row: number): void => moveTo(row, 'step');
   const grab = (): void => setAt(({ row }) => ({ row, leader: 'thumb' }));
 
+  // Whatever else scrolls the view, such as Android's arrow keys, must not leave a false time on show.
+  const showValue = (): void => setAt(({ row }) => ({ row, leader: 'value' }));
+  const strayTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(strayTimer.current), [at]);
+  const watchForStray = (position: number): void => {
+    clearTimeout(strayTimer.current);
+    if (track.rowAt(position) !== at.row) strayTimer.current = setTimeout(showValue, REST_MS);
+  };
+
   usePointerTurning({ scrollRef, rowHeight, row: at.row, onGrab: grab, onTurnTo: turnTo });
 
   // Android rounds `snapToInterval` to whole pixels, which adds up to rows over a strip this long.
@@ -70,8 +89,10 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
   const onScroll = Animated.event([{ nativeEvent: { contentOffset: { y: offset } } }], {
     useNativeDriver: NATIVE_DRIVER,
     listener: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+      const position = nativeEvent.contentOffset.y / rowHeight;
       // Layout and a glide to another row scroll the view too, and must never change the value.
-      if (at.leader === 'thumb') moveTo(nativeEvent.contentOffset.y / rowHeight, 'thumb');
+      if (at.leader === 'thumb') moveTo(position, 'thumb');
+      else watchForStray(position);
     },
   });
 
@@ -87,7 +108,7 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
       // A mouse wheel on Android begins no drag.
       onMomentumScrollBegin: grab,
       // A view cannot scroll until its content has a size.
-      onContentSizeChange: () => setAt(({ row }) => ({ row, leader: 'value' })),
+      onContentSizeChange: showValue,
     },
   };
 }
