@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { Dimensions, View } from 'react-native';
 import { instant } from '../support/fakeClock';
 import { renderApp } from '../support/renderApp';
 
@@ -44,8 +44,8 @@ export async function typeTime(hour, minute) {
 export async function swipe(index, dx) {
   const slot = () => screen.getAllByTestId('swipe-slot')[index].props;
   const touch = (pageX, timestamp) => ({ nativeEvent: { pageX, pageY: 0, timestamp } });
+  View.prototype.measure.mockImplementationOnce((report) => report(0, 0, 340, 110));
   await act(async () => {
-    slot().onLayout({ nativeEvent: { layout: { width: 340, height: 110 } } });
     slot().onStartShouldSetResponderCapture(touch(300, 0));
     expect(slot().onMoveShouldSetResponderCapture(touch(280, 100))).toBe(true);
     slot().onResponderGrant();

@@ -93,3 +93,17 @@ test('a month that cannot be read is said so, and can be tried again', async () 
   await choose(app, 'button', 'Try again');
   expect(screen.getByLabelText(/^Up on 100 mornings/)).toBeOnTheScreen();
 });
+
+test('the list reads on past a month that gives it no rows', async () => {
+  const app = await reportsOf({ days: 100 });
+  const list = () => screen.getByTestId('report-list');
+  const months = () => list().props.data.filter((item) => typeof item === 'string');
+  const reachEnd = () => app.perform(() => list().props.onEndReached());
+  await reachEnd();
+  expect(months()).toEqual(['2026-05']);
+
+  app.phone.keyValues.reads.failWhen((key) => key.includes('2026-04'));
+  await reachEnd();
+  expect(months()).toEqual(['2026-05', '2026-03']);
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
+});

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform } from 'react-native';
+import { Animated, Platform, type HostInstance } from 'react-native';
 import { styled } from 'styled-components/native';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -20,10 +20,12 @@ const SEAM = 8;
 
 export function SwipeToDelete({ onDelete, onSwiping, gap = 0, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const { handlers, shift, height, phase } = useSwipeAway(onDelete, onSwiping);
+  const row = useRef<HostInstance>(null);
+  const { handlers, shift, height, phase } = useSwipeAway(row, onDelete, onSwiping);
 
   return (
     <Slot
+      ref={row}
       testID="swipe-slot"
       {...handlers}
       style={phase === 'closing' ? { height, overflow: 'hidden' } : null}

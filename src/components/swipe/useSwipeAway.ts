@@ -1,5 +1,10 @@
-import { useRef, useState } from 'react';
-import { Animated, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { useRef, useState, type RefObject } from 'react';
+import {
+  Animated,
+  type GestureResponderEvent,
+  type HostInstance,
+  type ViewProps,
+} from 'react-native';
 import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { DURATION } from '../../theme/motion';
 import { EASING, glide } from '../motion/glide';
@@ -15,6 +20,7 @@ interface SwipeAway {
 
 /** Built on React Native's own responders, so that a list can show before any gesture library loads. */
 export function useSwipeAway(
+  row: RefObject<HostInstance | null>,
   onGone: () => void,
   onSwiping?: (swiping: boolean) => void,
 ): SwipeAway {
@@ -40,15 +46,14 @@ export function useSwipeAway(
     });
 
   const handlers: ViewProps = {
-    onLayout: ({ nativeEvent }) => {
-      size.current = nativeEvent.layout;
-    },
     onStartShouldSetResponderCapture: ({ nativeEvent }) => {
       drag.current = startDrag(nativeEvent);
       return false;
     },
     onMoveShouldSetResponderCapture: (event) => phase === 'resting' && isSwipe(follow(event)),
     onResponderGrant: () => {
+      // Only now, since a list that measured each of its rows would do so all through a scroll.
+      row.current?.measure((_x, _y, width, height) => (size.current = { width, height }));
       setPhase('swiping');
       onSwiping?.(true);
       // On Android this keeps the list from taking the touch back.

@@ -10,6 +10,7 @@ import { Sheet } from '../../../components/layout/Sheet';
 import { usePagePadding } from '../../../components/layout/usePagePadding';
 import { SPECIES } from '../../../domain/creatures/species';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
+import { useListWindow } from '../../../hooks/useListWindow';
 import { useSelector } from '../../../hooks/useSelector';
 import { useColumnCount } from '../hooks/useColumnCount';
 import { AchievementDetail } from './AchievementDetail';
@@ -28,6 +29,7 @@ export function Collections(): ReactElement {
   const { t } = useTranslation();
   const { isTablet } = useLayoutSize();
   const padding = usePagePadding({ wide: true });
+  const listWindow = useListWindow(3);
   const tileColumns = useColumnCount(MIN_TILE_WIDTH);
   const cardColumns = useColumnCount(ROSTER_CARD_WIDTH);
   const roster = useSelector(selectRoster);
@@ -78,7 +80,7 @@ export function Collections(): ReactElement {
         initialNumToRender={1}
         maxToRenderPerBatch={1}
         updateCellsBatchingPeriod={16}
-        windowSize={3}
+        {...listWindow}
         removeClippedSubviews={false}
         contentContainerStyle={padding}
       />

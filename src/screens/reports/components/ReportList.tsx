@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList, Platform, type ListRenderItem, type ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 import { selectUnreadMonths } from '../../../application/selectors/reports';
 import { SceneArt } from '../../../art/SceneArt';
@@ -9,6 +9,7 @@ import { SectionHeading } from '../../../components/common/SectionHeading';
 import { usePagePadding } from '../../../components/layout/usePagePadding';
 import { monthOf } from '../../../domain/time/calendar';
 import { useFormat } from '../../../hooks/useFormat';
+import { useListWindow } from '../../../hooks/useListWindow';
 import { useSelector } from '../../../hooks/useSelector';
 import { useToday } from '../../../hooks/useToday';
 import { useDeleteReport } from '../hooks/useDeleteReport';
@@ -28,12 +29,18 @@ interface Props {
 /** With fewer, the list could end on screen and so never be scrolled to ask for more. */
 const FEWEST_ITEMS = 20;
 
+/** A browser lays a flex column out all over again for each row that comes or goes, unlike a block. */
+const AS_BLOCK = Platform.select<object>({
+  web: { display: 'block', marginHorizontal: 'auto', width: '100%' },
+}) as ViewStyle;
+
 const keyOf = (item: ListItem): string => (typeof item === 'string' ? item : item.id);
 
 export function ReportList({ header, instead, selectedId, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const onDelete = useDeleteReport();
+  const listWindow = useListWindow(5);
   const [swiping, setSwiping] = useState(false);
   const [since, setSince] = useState(monthOf(useToday()));
   const reading = useReportsSince(since);
@@ -41,11 +48,14 @@ export function ReportList({ header, instead, selectedId, onOpen }: Props): Reac
     selectUnreadMonths(state)?.find((month) => month < since),
   );
   const items = useMemo(() => listItemsOf(reading.reports), [reading.reports]);
+  const padding = usePagePadding({ wide: instead !== null });
+  const flow = !instead && items.length > 0 && AS_BLOCK;
 
-  const readOn = (): void => {
-    if (olderMonth && reading.status !== 'reading' && !instead) setSince(olderMonth);
-  };
-  if (items.length < FEWEST_ITEMS) readOn();
+  // The end is reported only once, so reading goes on until there is more to scroll to.
+  const [wanted, setWanted] = useState(FEWEST_ITEMS);
+  if (items.length < wanted && olderMonth && reading.status !== 'reading' && !instead) {
+    setSince(olderMonth);
+  }
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(
     ({ item }) =>
@@ -74,7 +84,8 @@ export function ReportList({ header, instead, selectedId, onOpen }: Props): Reac
   return (
     <FlatList
       testID="report-list"
-      contentContainerStyle={usePagePadding({ wide: instead !== null })}
+      style={flow}
+      contentContainerStyle={[padding, flow]}
       data={instead ? [] : items}
       keyExtractor={keyOf}
       renderItem={renderItem}
@@ -86,9 +97,9 @@ export function ReportList({ header, instead, selectedId, onOpen }: Props): Reac
       initialNumToRender={9}
       maxToRenderPerBatch={2}
       updateCellsBatchingPeriod={16}
-      windowSize={5}
+      {...listWindow}
       onEndReachedThreshold={1}
-      onEndReached={readOn}
+      onEndReached={() => setWanted(Math.max(wanted, items.length + 1))}
     />
   );
 }
