@@ -1,6 +1,7 @@
 import { solveQuestion } from '../support/solveQuestion';
 import { seriousViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { drag } from './support/touch';
 
 async function startMission(page, openApp, type, config) {
   await openApp({
@@ -87,6 +88,19 @@ test('a hardware keyboard solves Arithmetic, also after a click on the keypad', 
   await page.keyboard.press('Backspace');
   await typeAnswer();
   await expect(page.getByRole('heading', { name: 'Good morning' })).toBeVisible();
+});
+
+test('a key counts once for each tap, and not for a finger that slides off', async ({
+  page,
+  openApp,
+}) => {
+  await startMission(page, openApp, 'arithmetic', { difficulty: 'hard', questionCount: 1 });
+  const key = (name) => page.getByRole('button', { name, exact: true });
+  await key('7').tap();
+  await key('7').tap();
+  await drag(key('5'), { dx: 120 });
+  await key('1').tap();
+  await expect(page.getByRole('textbox')).toHaveValue('771');
 });
 
 test("the browser's motion events count as shakes", async ({ page, openApp }) => {
