@@ -2,7 +2,6 @@ import {
   useEffect,
   useLayoutEffect,
   useMemo,
-  useRef,
   useState,
   type ComponentRef,
   type RefObject,
@@ -41,7 +40,8 @@ interface Wheel {
   turnTo: (row: number) => void;
 }
 
-const REST_MS = 250;
+/** Longer than a glide to another row takes. */
+const ASTRAY_MS = 600;
 
 /** Keeps a scroll view and a value in step. */
 export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Options): Wheel {
@@ -70,13 +70,15 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
   const grab = (): void => setAt(({ row }) => ({ row, leader: 'thumb' }));
 
   // Whatever else scrolls the view, such as Android's arrow keys, must not leave a false time on show.
-  const showValue = (): void => setAt(({ row }) => ({ row, leader: 'value' }));
-  const strayTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => () => clearTimeout(strayTimer.current), [at]);
-  const watchForStray = (position: number): void => {
-    clearTimeout(strayTimer.current);
-    if (track.rowAt(position) !== at.row) strayTimer.current = setTimeout(showValue, REST_MS);
-  };
+  const [isAstray, setAstray] = useState(false);
+  useEffect(() => {
+    if (!isAstray || at.leader === 'thumb') return undefined;
+    const timer = setTimeout(() => {
+      setAstray(false);
+      setAt({ row: at.row, leader: 'value' });
+    }, ASTRAY_MS);
+    return () => clearTimeout(timer);
+  }, [isAstray, at]);
 
   usePointerTurning({ scrollRef, rowHeight, row: at.row, onGrab: grab, onTurnTo: turnTo });
 
@@ -92,7 +94,7 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
       const position = nativeEvent.contentOffset.y / rowHeight;
       // Layout and a glide to another row scroll the view too, and must never change the value.
       if (at.leader === 'thumb') moveTo(position, 'thumb');
-      else watchForStray(position);
+      else setAstray(track.rowAt(position) !== at.row);
     },
   });
 
@@ -108,7 +110,7 @@ export function useWheel({ scrollRef, track, rowHeight, value, onChange }: Optio
       // A mouse wheel on Android begins no drag.
       onMomentumScrollBegin: grab,
       // A view cannot scroll until its content has a size.
-      onContentSizeChange: showValue,
+      onContentSizeChange: () => setAt(({ row }) => ({ row, leader: 'value' })),
     },
   };
 }
