@@ -15,7 +15,11 @@ export function Toaster({ hushed, children }: Props): ReactElement {
     (next: ToastMessage | null) => startTransition(() => setToast(next)),
     [],
   );
-  const dismiss = useCallback(() => setToast(null), []);
+  // The next toast may be on its way already, and must stay.
+  const dismiss = useCallback(
+    () => setToast((latest) => (latest === toast ? null : latest)),
+    [toast],
+  );
   if (hushed && toast) setToast(null);
   return (
     <ShowToastContext value={show}>
