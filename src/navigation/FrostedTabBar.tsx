@@ -20,9 +20,7 @@ export function FrostedTabBar({ state, navigation, insets }: BottomTabBarProps):
   useSnoozeInView();
   return (
     <Bar style={{ paddingBottom: insets.bottom }}>
-      <Glass>
-        <TabBarFrost />
-      </Glass>
+      <FrostedGlass />
       <Tabs {...AS_TAB_BAR}>
         {state.routes.map(({ key, name }, index) => (
           <Fragment key={key}>
@@ -40,6 +38,14 @@ export function FrostedTabBar({ state, navigation, insets }: BottomTabBarProps):
     </Bar>
   );
 }
+
+const FrostedGlass = memo(function FrostedGlass() {
+  return (
+    <Glass>
+      <TabBarFrost />
+    </Glass>
+  );
+});
 
 interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
   routeKey: string;

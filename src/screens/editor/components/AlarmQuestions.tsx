@@ -1,7 +1,8 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { selectOpenSessions } from '../../../application/selectors/wake';
+import { AfterFirstPaint } from '../../../components/AfterFirstPaint';
 import { Banner } from '../../../components/common/Banner';
 import { Button } from '../../../components/common/Button';
 import { Shudder } from '../../../components/common/Shudder';
@@ -34,8 +35,6 @@ export function AlarmQuestions({ form, alarmId, onDeleted }: Props): ReactElemen
   const isWaking = useSelector((state) =>
     selectOpenSessions(state).some((session) => session.alarmId === alarmId),
   );
-  // The cards below the first screenful follow once it has been painted.
-  const isWhole = useDeferredValue(true, false);
 
   const ask = (question: Question, card: ReactNode): ReactElement => (
     <View onLayout={({ nativeEvent }) => form.place(question, nativeEvent.layout.y)}>
@@ -71,52 +70,50 @@ export function AlarmQuestions({ form, alarmId, onDeleted }: Props): ReactElemen
           reveal={reveal}
         />,
       )}
-      {isWhole && (
-        <>
-          {ask(
-            'sound',
-            <SoundCard
-              soundId={draft.soundId}
-              volume={draft.volume}
-              vibrate={draft.vibrate}
-              error={errorAt('sound')}
-              onChange={change}
-            />,
-          )}
-          {ask(
-            'snooze',
-            <SnoozeRulesCard
-              snoozeEnabled={draft.snoozeEnabled}
-              snoozeMinutes={draft.snoozeMinutes}
-              maxSnoozes={draft.maxSnoozes}
-              error={errorAt('snooze')}
-              onChange={change}
-            />,
-          )}
-          {ask(
-            'extras',
-            <ExtrasCard
-              chosenDate={draft.chosenDate}
-              fadeInSeconds={draft.fadeInSeconds}
-              awakeCheckMinutes={draft.awakeCheckMinutes}
-              error={errorAt('extras')}
-              onChange={change}
-              reveal={reveal}
-            />,
-          )}
-          {alarmId && (
-            <Button
-              variant="dangerOutline"
-              icon="trash-outline"
-              label={t('common.delete')}
-              onPress={() => {
-                commands.remove(alarmId);
-                onDeleted?.();
-              }}
-            />
-          )}
-        </>
-      )}
+      <AfterFirstPaint>
+        {ask(
+          'sound',
+          <SoundCard
+            soundId={draft.soundId}
+            volume={draft.volume}
+            vibrate={draft.vibrate}
+            error={errorAt('sound')}
+            onChange={change}
+          />,
+        )}
+        {ask(
+          'snooze',
+          <SnoozeRulesCard
+            snoozeEnabled={draft.snoozeEnabled}
+            snoozeMinutes={draft.snoozeMinutes}
+            maxSnoozes={draft.maxSnoozes}
+            error={errorAt('snooze')}
+            onChange={change}
+          />,
+        )}
+        {ask(
+          'extras',
+          <ExtrasCard
+            chosenDate={draft.chosenDate}
+            fadeInSeconds={draft.fadeInSeconds}
+            awakeCheckMinutes={draft.awakeCheckMinutes}
+            error={errorAt('extras')}
+            onChange={change}
+            reveal={reveal}
+          />,
+        )}
+        {alarmId && (
+          <Button
+            variant="dangerOutline"
+            icon="trash-outline"
+            label={t('common.delete')}
+            onPress={() => {
+              commands.remove(alarmId);
+              onDeleted?.();
+            }}
+          />
+        )}
+      </AfterFirstPaint>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectRecheckOf } from '../../../application/selectors/reports';
+import { AfterFirstPaint } from '../../../components/AfterFirstPaint';
 import { Button } from '../../../components/common/Button';
 import { NumberTiles } from '../../../components/common/NumberTiles';
 import { Columns } from '../../../components/layout/Columns';
@@ -56,17 +57,19 @@ export function ReportDetail({ report, onDeleted }: Props): ReactElement {
       second={
         <>
           <Timeline heading={t('reports.detail.timeline')} report={report} />
-          {recheck && <Timeline heading={t('reports.detail.recheck')} report={recheck} />}
-          {report.reward && <Earnings reward={report.reward} />}
-          <Button
-            variant="dangerOutline"
-            icon="trash-outline"
-            label={t('reports.delete')}
-            onPress={() => {
-              deleteReport(report);
-              onDeleted?.();
-            }}
-          />
+          <AfterFirstPaint>
+            {recheck && <Timeline heading={t('reports.detail.recheck')} report={recheck} />}
+            {report.reward && <Earnings reward={report.reward} />}
+            <Button
+              variant="dangerOutline"
+              icon="trash-outline"
+              label={t('reports.delete')}
+              onPress={() => {
+                deleteReport(report);
+                onDeleted?.();
+              }}
+            />
+          </AfterFirstPaint>
         </>
       }
     />

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 import { selectStreak } from '../../../application/selectors/progress';
+import { AfterFirstPaint } from '../../../components/AfterFirstPaint';
 import { Banner } from '../../../components/common/Banner';
 import { NumberTiles } from '../../../components/common/NumberTiles';
 import { Segments } from '../../../components/common/Segments';
@@ -69,7 +70,9 @@ export function Trends({ onOpen }: Props): ReactElement {
                 { icon: 'trophy', label: t('reports.trends.bestStreak'), value: streak.best },
               ]}
             />
-            <MorningCalendar onOpen={onOpen} />
+            <AfterFirstPaint>
+              <MorningCalendar onOpen={onOpen} />
+            </AfterFirstPaint>
           </>
         }
       />
