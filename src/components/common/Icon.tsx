@@ -17,8 +17,8 @@ interface Props {
   style?: TextProps['style'];
 }
 
-const glyphStyleOf = styleOncePer((fontSize: number, color: string) => ({
-  fontFamily: Ionicons.getFontFamily(),
+const glyphStyleOf = styleOncePer((fontSize: number, color: string, hasFont: boolean) => ({
+  ...(hasFont && { fontFamily: Ionicons.getFontFamily() }),
   fontWeight: 'normal',
   fontSize,
   color,
@@ -37,14 +37,15 @@ export const Icon = memo(function Icon({
   style,
 }: Props): ReactElement {
   const { colors } = useTheme();
+  const hasFont = use(IconsLoadedContext);
   return (
     <Text
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={[glyphStyleOf(size, color ?? colors[tone]), style]}
+      style={[glyphStyleOf(size, color ?? colors[tone], hasFont), style]}
     >
-      {use(IconsLoadedContext) ? String.fromCodePoint(Number(Ionicons.glyphMap[name])) : ''}
+      {hasFont ? String.fromCodePoint(Number(Ionicons.glyphMap[name])) : ''}
     </Text>
   );
 });
