@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { styled } from 'styled-components/native';
 import { useMissionLayout } from '../hooks/useMissionLayout';
@@ -17,6 +17,8 @@ export function Stage({ scene }: Props): ReactElement {
   const { width, height } = useWindowDimensions();
   const { sideways, isCompact, controlsWidth } = useMissionLayout();
   const { lead, wild } = scene.battle;
+  // The sky is slow to follow a blow, so it need not hold up the tap.
+  const light = useDeferredValue(1 - wild.hp / wild.maxHp);
   const near = sideways
     ? Math.min(width * 0.18, height * 0.4)
     : Math.min(controlsWidth / 2, height * 0.24);
@@ -24,7 +26,7 @@ export function Stage({ scene }: Props): ReactElement {
 
   return (
     <Frame>
-      <Daybreak sunSize={near / 2} light={1 - wild.hp / wild.maxHp} />
+      <Daybreak sunSize={near / 2} light={light} />
       <Habitat element={wild.species.element} />
       <Combatant side="wild" scene={scene} size={far} />
       <Combatant side="lead" scene={scene} size={near} />
