@@ -3,7 +3,7 @@ import type { State } from '../application/state';
 import { useRuntime } from './useRuntime';
 
 /**
- * For what follows from a tap elsewhere on the screen: it is drawn once the tap has been painted.
+ * For what may follow a change by a frame: it is drawn in slices, after whatever is more urgent.
  * `select` must be stable, and so must its value.
  */
 export function useLaggingSelector<Value>(select: (state: State) => Value): Value {

@@ -2,7 +2,6 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Platform, type ListRenderItem, type ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
-import { selectUnreadMonths } from '../../../application/selectors/reports';
 import { SceneArt } from '../../../art/SceneArt';
 import { BlankState } from '../../../components/common/BlankState';
 import { SectionHeading } from '../../../components/common/SectionHeading';
@@ -10,7 +9,6 @@ import { usePagePadding } from '../../../components/layout/usePagePadding';
 import { monthOf } from '../../../domain/time/calendar';
 import { useFormat } from '../../../hooks/useFormat';
 import { useListWindow } from '../../../hooks/useListWindow';
-import { useSelector } from '../../../hooks/useSelector';
 import { useToday } from '../../../hooks/useToday';
 import { useDeleteReport } from '../hooks/useDeleteReport';
 import { useReportsSince } from '../hooks/useReportsSince';
@@ -44,9 +42,7 @@ export function ReportList({ header, instead, selectedId, onOpen }: Props): Reac
   const [swiping, setSwiping] = useState(false);
   const [since, setSince] = useState(monthOf(useToday()));
   const reading = useReportsSince(since);
-  const olderMonth = useSelector((state) =>
-    selectUnreadMonths(state)?.find((month) => month < since),
-  );
+  const { olderMonth } = reading;
   const items = useMemo(() => listItemsOf(reading.reports), [reading.reports]);
   const padding = usePagePadding({ wide: instead !== null });
   const flow = !instead && items.length > 0 && AS_BLOCK;
