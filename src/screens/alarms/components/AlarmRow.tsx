@@ -1,10 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import { createContext, memo, use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SwipeToDelete } from '../../../components/swipe/SwipeToDelete';
-import { MINUTE } from '../../../domain/time/units';
+import type { Moment } from '../../../domain/time/types';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSelector } from '../../../hooks/useSelector';
-import { useMoment } from '../hooks/useMoment';
 import { describePause, describeSkips } from '../logic/describeAlarm';
 import { AlarmCard, type CardRole } from './AlarmCard';
 
@@ -13,6 +12,9 @@ interface Props extends CardRole {
 }
 
 const ROW_GAP = 12;
+
+/** The list follows the clock once for all of its rows. */
+export const RowMomentContext = createContext<Moment | null>(null);
 
 export const AlarmRow = memo(function AlarmRow({ onSwiping, ...role }: Props): ReactElement {
   return (
@@ -30,7 +32,8 @@ export const AlarmRow = memo(function AlarmRow({ onSwiping, ...role }: Props): R
 function CurrentCard(role: CardRole): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const moment = useMoment(MINUTE);
+  const moment = use(RowMomentContext);
+  if (!moment) throw new Error('An alarm row needs a RowMomentContext above it');
   const alarm = useSelector((state) => state.alarms[role.id]);
   if (!alarm) return null;
 

@@ -2,11 +2,13 @@ import { memo, useCallback, useDeferredValue, useState, type ReactElement } from
 import { View } from 'react-native';
 import { selectAlarmIds } from '../../../application/selectors/alarms';
 import { deferred } from '../../../components/deferred';
+import { MINUTE } from '../../../domain/time/units';
 import { useLayoutSize } from '../../../hooks/useLayoutSize';
 import { useSelector } from '../../../hooks/useSelector';
 import { useWarmUp } from '../../../hooks/useWarmUp';
 import { useAlarmCommands } from '../hooks/useAlarmCommands';
-import { AlarmRow } from './AlarmRow';
+import { useMoment } from '../hooks/useMoment';
+import { AlarmRow, RowMomentContext } from './AlarmRow';
 import { AlarmsHeading } from './AlarmsHeading';
 
 const AlarmActionsSheet = deferred(
@@ -29,6 +31,7 @@ export const AlarmRows = memo(function AlarmRows({
   onEdit,
   onSwiping,
 }: Props): ReactElement {
+  const moment = useMoment(MINUTE);
   const commands = useAlarmCommands();
   const ids = useSelector(selectAlarmIds);
   const [actions, setActions] = useState<{ alarmId: string | null; open: boolean } | null>(null);
@@ -46,17 +49,19 @@ export const AlarmRows = memo(function AlarmRows({
   return (
     <View>
       <AlarmsHeading onMore={() => showActions(null)} />
-      {ids.slice(0, drawn).map((id) => (
-        <AlarmRow
-          key={id}
-          id={id}
-          selected={id === selectedId}
-          commands={commands}
-          onEdit={onEdit}
-          onMore={showActions}
-          onSwiping={onSwiping}
-        />
-      ))}
+      <RowMomentContext value={moment}>
+        {ids.slice(0, drawn).map((id) => (
+          <AlarmRow
+            key={id}
+            id={id}
+            selected={id === selectedId}
+            commands={commands}
+            onEdit={onEdit}
+            onMore={showActions}
+            onSwiping={onSwiping}
+          />
+        ))}
+      </RowMomentContext>
       {actions && (
         <AlarmActionsSheet {...actions} onClose={() => setActions({ ...actions, open: false })} />
       )}
