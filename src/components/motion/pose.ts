@@ -3,13 +3,8 @@ export type Pose<Value = number> = Partial<
   Record<'opacity' | 'translateX' | 'translateY' | 'scale' | 'scaleX' | 'scaleY', Value>
 >;
 
-export const mapPose = <From, To>(
-  pose: Pose<From>,
-  change: (value: From, name: keyof Pose) => To,
-): Pose<To> =>
-  Object.fromEntries(
-    Object.entries(pose).map(([name, value]) => [name, change(value, name as keyof Pose)]),
-  );
+export const mapPose = <From, To>(pose: Pose<From>, change: (value: From) => To): Pose<To> =>
+  Object.fromEntries(Object.entries(pose).map(([name, value]) => [name, change(value)]));
 
 export function styleOfPose<Value>({ opacity, ...moves }: Pose<Value>): object {
   const transform = Object.entries(moves).map(([name, value]) => ({ [name]: value }));

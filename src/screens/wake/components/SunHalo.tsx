@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { styled, useTheme } from 'styled-components/native';
+import { AfterFirstPaint } from '../../../components/AfterFirstPaint';
 import { faded } from '../../../theme/theme';
 import { Ripples } from './Ripples';
 
@@ -10,14 +11,14 @@ interface Props {
 /** A sun behind the clock, with the ring spreading from it. */
 export function SunHalo({ size }: Props): ReactElement {
   const { colors } = useTheme();
-  // Nothing else on a ringing screen moves, so the first paint does not wait for that code.
-  const ripples = useDeferredValue(true, false);
   const glow = `radial-gradient(circle at 50% 115%, ${faded(colors.control, 0.75)} 0%, ${faded(colors.heroFrom, 0.8)} 32%, ${faded(colors.heroTo, 0.75)} 60%, ${faded(colors.heroTo, 0.3)} 100%)`;
 
   return (
     <>
       <Sun style={{ width: size, height: size, backgroundImage: glow }} />
-      {ripples && <Ripples size={size} />}
+      <AfterFirstPaint>
+        <Ripples size={size} />
+      </AfterFirstPaint>
     </>
   );
 }
